@@ -1,0 +1,22 @@
+import { MAX_AGE_MONTHS, type AgeRange } from '../rules/age';
+import { counted } from './numbers';
+
+/** «10 месяцев», «4 года». */
+export function formatAge(months: number): string {
+  return months < 12
+    ? counted(months, ['месяц', 'месяца', 'месяцев'])
+    : counted(Math.floor(months / 12), ['год', 'года', 'лет']);
+}
+
+function afterPreposition(months: number): string {
+  return months < 36 && months % 12 !== 0
+    ? counted(months, ['месяца', 'месяцев', 'месяцев'])
+    : counted(Math.round(months / 12), ['года', 'лет', 'лет']);
+}
+
+/** «от 6 месяцев до 2 лет», or null when the age is unknown. */
+export function formatAgeRange({ ageMinMonths, ageMaxMonths }: AgeRange): string | null {
+  if (ageMinMonths === null && ageMaxMonths === null) return null;
+  const from = ageMinMonths ? `от ${afterPreposition(ageMinMonths)}` : 'с рождения';
+  return ageMaxMonths && ageMaxMonths < MAX_AGE_MONTHS ? `${from} до ${afterPreposition(ageMaxMonths)}` : from;
+}

@@ -1,0 +1,3 @@
+import type { Domain } from '../../http/domain';
+
+export const campaignsDomain: Domain = { endpoints: [] };

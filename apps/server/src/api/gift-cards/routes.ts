@@ -1,0 +1,4 @@
+import type { Domain } from '../../http/domain';
+import { giftCardSms } from './issuing';
+
+export const giftCardsDomain: Domain = { endpoints: [], jobs: [giftCardSms] };

@@ -1,0 +1,144 @@
+import { formatBonuses, quoteSchema, Refusal, splitOverUnits, type OrderRequest, type Quote } from '@lukoshko/core';
+import { sql } from 'drizzle-orm';
+import { rows, transaction, type Tx } from '../../db/database';
+import { found } from '../../db/errors';
+import { keyedHash, tokenHash } from '../../runtime/secrets';
+import type { Shop } from '../../shop';
+import { lockCard, postPurchase } from '../card/ledger';
+import { removeOrdered } from '../cart/service';
+import { moveStock, refuseShortages } from '../catalogue/stock';
+import { lockGiftCard, moveGiftMoney } from '../gift-cards/spending';
+import { giftCards } from '../gift-cards/tables';
+import { lockMember } from '../profile/service';
+import { promoUses } from '../promo/tables';
+import { announceOrder } from './announce';
+import { destinationOf } from './destination';
+import { locationOf, orderById, type FullOrder } from './queries';
+import { giftCardFor, priceRequest } from './quote';
+import { isOpen, orderLines, orders } from './tables';
+
+interface Attempt {
+  profileId: string;
+  keyHash: string;
+  requestHash: string;
+}
+
+/** The order already placed under this key, if any. Otherwise it checks that the buyer may open another. */
+async function earlierOrder(
+  shop: Shop,
+  tx: Tx,
+  { profileId, keyHash, requestHash }: Attempt,
+): Promise<FullOrder | null> {
+  const earlier = found(
+    await rows<{ id: string | null; requestHash: string | null; openCount: number }>(
+      tx,
+      sql`select same.id, same.request_hash as "requestHash", open.count as "openCount"
+          from (select count(*)::int from orders where profile_id = ${profileId} and ${isOpen}) open
+          left join orders same on same.profile_id = ${profileId} and same.key_hash = ${keyHash}`,
+    ),
+  );
+  if (earlier.id && earlier.requestHash !== requestHash) throw new Refusal('key_reused');
+  if (earlier.id) return orderById(tx, earlier.id);
+  if (earlier.openCount >= shop.settings.MAX_OPEN_ORDERS) throw new Refusal('too_many_open_orders');
+  return null;
+}
+
+/** The buyer gets exactly what she was shown, or a refusal. */
+function checkAgreed(request: OrderRequest, quote: Quote): void {
+  refuseShortages(quote.items);
+  if (request.expectedTotal !== undefined && request.expectedTotal !== quote.total) {
+    throw new Refusal('total_changed', { details: quoteSchema.parse(quote) });
+  }
+  if (request.bonusSpent > quote.maxBonus) {
+    const { maxBonus } = quote;
+    throw new Refusal('bonus_over_limit', {
+      message: `Максимум для этого заказа — ${formatBonuses(maxBonus)}`,
+      details: { maxBonus },
+    });
+  }
+}
+
+function linesOf(quote: Quote): FullOrder['items'] {
+  const shares = splitOverUnits(
+    quote.items.flatMap(({ price, qty }) => Array<number>(qty).fill(price)),
+    quote,
+  );
+  return quote.items.map((line, position) => ({
+    ...line,
+    position,
+    missingQty: 0,
+    returnedQty: 0,
+    shares: shares.splice(0, line.qty),
+  }));
+}
+
+export async function placeOrder(
+  shop: Shop,
+  profileId: string,
+  key: string,
+  request: OrderRequest,
+): Promise<FullOrder> {
+  // A retry may have been shown a newer total; it is still the same order.
+  const requestHash = keyedHash(shop, JSON.stringify({ ...request, expectedTotal: undefined }));
+  const attempt = { profileId, keyHash: tokenHash(key), requestHash };
+  const payingCard = await giftCardFor(shop, profileId, request);
+
+  return transaction(shop.db, async (tx) => {
+    const buyer = await lockMember(tx, profileId);
+    const earlier = await earlierOrder(shop, tx, attempt);
+    if (earlier) return earlier;
+
+    const card = await lockCard(shop, tx, buyer.cardId);
+    const giftCard = payingCard && (await lockGiftCard(tx, payingCard.id));
+    const quote = await priceRequest(shop, tx, request, { phone: buyer.phone, balance: card.balance, giftCard });
+    const destination = await destinationOf(tx, buyer, request);
+    checkAgreed(request, quote);
+
+    const createdAt = shop.clock.now();
+    // A code or a card that pays for nothing isn't used up.
+    const promo = quote.promoDiscount > 0 ? quote.promo : null;
+    const giftCardId = giftCard && quote.giftCardUsed > 0 ? giftCard.id : null;
+    const { id } = found(
+      await tx
+        .insert(orders)
+        .values({
+          ...quote,
+          ...destination,
+          ...attempt,
+          cardId: card.id,
+          status: 'placed',
+          statusHistory: [{ status: 'placed', at: createdAt.toISOString() }],
+          contactName: buyer.name,
+          contactPhone: buyer.phone,
+          promoCode: promo?.code,
+          giftCardId,
+          createdAt,
+        })
+        .returning({ id: orders.id }),
+    );
+    const items = linesOf(quote);
+    if (items.length > 0) await tx.insert(orderLines).values(items.map((line) => ({ ...line, orderId: id })));
+    for (const bought of request.giftCards) {
+      await tx
+        .insert(giftCards)
+        .values({ ...bought, orderId: id, recipientHash: keyedHash(shop, bought.recipientPhone) });
+    }
+    if (promo)
+      await tx.insert(promoUses).values({ orderId: id, promoId: promo.id, phoneHash: keyedHash(shop, buyer.phone) });
+    if (giftCardId)
+      await moveGiftMoney(shop, tx, { giftCardId, amount: -quote.giftCardUsed, kind: 'spend', purchaseId: id });
+    await postPurchase(shop, tx, card, {
+      id,
+      origin: { orderId: id, profileId },
+      spent: quote.bonusSpent,
+      earned: quote.earned,
+    });
+    if (request.fromCart) await removeOrdered(tx, profileId, items);
+
+    const order = await orderById(tx, id);
+    await announceOrder(tx, order);
+    // Last, because other buyers wait on these rows until the commit.
+    await moveStock(shop, tx, 'reserve', locationOf(order), items);
+    return order;
+  });
+}

@@ -1,0 +1,47 @@
+import { Refusal } from '@lukoshko/core';
+import { eq, sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { rows, type Db, type Tx } from '../../db/database';
+import { found } from '../../db/errors';
+import type { Shop } from '../../shop';
+import { foundFamily } from '../family/founding';
+import { profiles, type ProfileRow } from './tables';
+
+export async function findOrCreateProfile(
+  shop: Shop,
+  tx: Tx,
+  phone: string,
+): Promise<{ profile: ProfileRow; isNew: boolean }> {
+  const [known] = await tx.select().from(profiles).where(eq(profiles.phone, phone));
+  if (known) return { profile: known, isNew: false };
+  const id = randomUUID();
+  const now = shop.clock.now();
+  const family = await foundFamily(shop, tx, id);
+  const profile = found(
+    await tx.insert(profiles).values({ id, phone, familyId: family.id, joinedAt: now, createdAt: now }).returning(),
+  );
+  return { profile, isNew: true };
+}
+
+export interface Member extends Pick<ProfileRow, 'id' | 'phone' | 'name' | 'defaultAddressId' | 'familyId'> {
+  cardId: string;
+}
+
+/** A person with the family and card that she is in now. */
+export async function memberOf(db: Db, profileId: string): Promise<Member> {
+  const [member] = await rows<Member>(
+    db,
+    sql`select p.id, p.phone, p.name, p.default_address_id as "defaultAddressId",
+               p.family_id as "familyId", f.card_id as "cardId"
+        from profiles p join families f on f.id = p.family_id where p.id = ${profileId}`,
+  );
+  if (!member) throw new Refusal('unauthorized');
+  return member;
+}
+
+/** Makes one person's acts take turns: orders, joining, leaving, deletion, and adding to a capped list. */
+export async function lockMember(tx: Tx, profileId: string): Promise<Member> {
+  // Read in a second statement, which sees the family that a join we waited for has left her in.
+  await rows(tx, sql`select from profiles where id = ${profileId} for no key update`);
+  return memberOf(tx, profileId);
+}

@@ -1,0 +1,3 @@
+import type { Domain } from '../../http/domain';
+
+export const tillDomain: Domain = { endpoints: [] };

@@ -1,0 +1,52 @@
+import { palette, type Tone } from '@lukoshko/core';
+import {
+  colorsTuple,
+  createTheme,
+  darken,
+  defaultVariantColorsResolver,
+  type CSSVariablesResolver,
+  type VariantColorsResolver,
+} from '@mantine/core';
+
+const TONES: Tone[] = ['primary', 'bonus', 'family', 'info', 'gift', 'error', 'neutral'];
+
+/** Mantine's variants in the palette's own terms, so `color="bonus"` means what `tone="bonus"` does in the app. */
+const variantColorResolver: VariantColorsResolver = (input) => {
+  const usual = defaultVariantColorsResolver(input);
+  const tone = TONES.find((name) => name === input.color);
+  if (!tone) return usual;
+  const { fill, label, text, tint } = palette[tone];
+  if (input.variant === 'filled') return { ...usual, background: fill, hover: darken(fill, 0.06), color: label };
+  if (input.variant === 'light') return { ...usual, background: tint, hover: palette.white, color: text };
+  if (input.variant === 'subtle' || input.variant === 'outline') return { ...usual, hover: tint, color: text };
+  return usual;
+};
+
+export const theme = createTheme({
+  colors: Object.fromEntries(TONES.map((tone) => [tone, colorsTuple(palette[tone].text)])),
+  primaryColor: 'primary',
+  black: palette.ink,
+  defaultRadius: 'md',
+  radius: { md: '12px', lg: '16px' },
+  cursorType: 'pointer',
+  respectReducedMotion: true,
+  variantColorResolver,
+  components: {
+    Paper: { defaultProps: { withBorder: true, radius: 'lg' } },
+    Badge: { defaultProps: { variant: 'light', tt: 'none', miw: 'max-content', fz: 'xs' } },
+    CloseButton: { defaultProps: { 'aria-label': 'Закрыть' } },
+    Modal: { defaultProps: { centered: true, radius: 'lg' }, styles: { title: { fontWeight: 700 } } },
+    Drawer: { defaultProps: { position: 'right' }, styles: { title: { fontWeight: 700 } } },
+  },
+});
+
+/** Mantine's own greys and red fall short of 4.5:1. */
+export const readableColours: CSSVariablesResolver = () => ({
+  variables: {},
+  dark: {},
+  light: {
+    '--mantine-color-dimmed': palette.caption,
+    '--mantine-color-placeholder': palette.caption,
+    '--mantine-color-error': palette.error.text,
+  },
+});

@@ -1,0 +1,7 @@
+import { screenBrightness } from './brightness';
+import { crashReports } from './crash-reports';
+
+export { secureTokens as tokenVault } from './secure-tokens';
+
+/** What a phone provides, in a release and under the dev entry alike. */
+export const deviceServices = { brightness: screenBrightness, crashReports };

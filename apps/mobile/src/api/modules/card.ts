@@ -1,0 +1,18 @@
+import { byCursor, type ShopApi } from '@lukoshko/client';
+import type { BonusTxn, Card, Page } from '@lukoshko/core';
+import { keys } from '../keys';
+import type { PagedQuery, Query } from '../types';
+
+export const cardQuery = (api: ShopApi): Query<Card> => ({
+  queryKey: keys.card,
+  queryFn: () => api.getCard(),
+  gcTime: Infinity,
+  meta: { shelf: 'card' },
+});
+
+export const statementQuery = (api: ShopApi): PagedQuery<Page<BonusTxn>> => ({
+  queryKey: [...keys.card, 'statement'],
+  queryFn: ({ pageParam: cursor }) => api.getCardHistory({ query: { cursor } }),
+  ...byCursor,
+  meta: { shelf: 'account' },
+});

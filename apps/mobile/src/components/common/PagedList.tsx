@@ -1,0 +1,63 @@
+import type { Page } from '@lukoshko/core';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Paged } from '@/api/types';
+import { GUTTER } from '@/constants/theme';
+import { useBottomClearance } from '@/hooks/navigation';
+import { useRefresh } from '@/hooks/refresh';
+import { Button } from './Button';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { NotYet } from './Loaded';
+
+interface Props<Item> {
+  query: Paged<Page<Item>>;
+  renderItem(item: Item): ReactNode;
+  empty: EmptyStateProps;
+  header?: ReactNode;
+  skeleton?: ReactNode;
+  columns?: number;
+}
+
+/** Half the gap between items; each cell and the list's edge carry one half. */
+const HALF_GAP = 6;
+
+/** A virtualised, endless list with its loading, empty and error states. It takes the place of a screen's Body. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  empty,
+  header,
+  skeleton,
+  columns = 1,
+}: Props<Item>): ReactNode {
+  const { data, hasNextPage, isFetching, isFetchingNextPage, fetchNextPage } = query;
+  // An item that moved between two page loads comes twice.
+  const items = useMemo(
+    () => [...new Map(data?.pages.flatMap((page) => page.items).map((item) => [item.id, item])).values()],
+    [data],
+  );
+  const loadMore = (): void => void (hasNextPage && !isFetching && fetchNextPage());
+  return (
+    <FlashList
+      data={items}
+      numColumns={columns}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => <View className="grow p-1.5">{renderItem(item)}</View>}
+      ListHeaderComponent={header ? <View className="gap-4 p-1.5">{header}</View> : null}
+      ListEmptyComponent={
+        <View className="p-1.5">{data ? <EmptyState {...empty} /> : <NotYet query={query} skeleton={skeleton} />}</View>
+      }
+      ListFooterComponent={
+        hasNextPage ? <Button look="link" title="Показать ещё" busy={isFetchingNextPage} onPress={loadMore} /> : null
+      }
+      onEndReached={loadMore}
+      onEndReachedThreshold={1.5}
+      maintainVisibleContentPosition={{ disabled: true }}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={useRefresh(query.refetch)}
+      contentContainerStyle={{ padding: GUTTER - HALF_GAP, paddingBottom: GUTTER + useBottomClearance() }}
+    />
+  );
+}

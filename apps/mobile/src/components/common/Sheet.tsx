@@ -1,0 +1,110 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { createContext, useEffect, useRef, type ReactNode } from 'react';
+import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GUTTER } from '@/constants/theme';
+import { RoundButton } from './RoundButton';
+import { Txt } from './Txt';
+
+export const InsideSheet = createContext(false);
+
+// The library's own parts announce themselves in English, so ours are silent and the title has a close button.
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  return (
+    <View aria-hidden pointerEvents="box-none" className="absolute inset-0">
+      <BottomSheetBackdrop
+        {...props}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={0.4}
+        accessible={false}
+        accessibilityRole="none"
+      />
+    </View>
+  );
+}
+
+function Ground({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View pointerEvents="none" className="rounded-t-3xl bg-white" style={style} />;
+}
+
+function Handle(): ReactNode {
+  return <View className="my-2 h-1 w-10 self-center rounded-full bg-line" />;
+}
+
+interface Props {
+  open: boolean;
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** A bottom sheet as tall as its content. That content is drawn outside the screen, so it can't use navigation hooks. */
+export function Sheet({ open, title, onClose, children }: Props): ReactNode {
+  const sheet = useRef<BottomSheetModal>(null);
+  const shown = useRef(false);
+  const { top, bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+
+  useEffect(() => {
+    if (open === shown.current) return;
+    shown.current = open;
+    Keyboard.dismiss();
+    if (open) sheet.current?.present();
+    else sheet.current?.dismiss();
+  }, [open]);
+
+  useEffect(() => {
+    if (!open || Platform.OS !== 'android') return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => back.remove();
+  }, [open, onClose]);
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={top}
+      maxDynamicContentSize={height - top - 2 * GUTTER}
+      keyboardBlurBehavior="restore"
+      backdropComponent={Backdrop}
+      backgroundComponent={Ground}
+      handleComponent={Handle}
+      onDismiss={() => {
+        if (!shown.current) return;
+        shown.current = false;
+        onClose();
+      }}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          className="gap-3 px-4"
+          style={{ paddingBottom: bottom + GUTTER }}
+        >
+          <View className="flex-row items-center gap-2">
+            <Txt kind="title" role="heading" className="flex-1">
+              {title}
+            </Txt>
+            <RoundButton glyph="close" label="Закрыть" onPress={onClose} />
+          </View>
+          <InsideSheet value>{children}</InsideSheet>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

@@ -1,0 +1,6 @@
+export { palette, type Tone } from '@lukoshko/core';
+
+export const GUTTER = 16;
+export const TAB_BAR_HEIGHT = 64;
+/** Text follows the phone's size setting up to this factor. */
+export const MAX_FONT_SCALE = 2;

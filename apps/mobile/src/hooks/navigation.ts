@@ -1,0 +1,42 @@
+// The only imports of React Navigation: from Expo SDK 56 on, expo-router carries its own fork of it.
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { router } from 'expo-router';
+import { use, useRef } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TAB_BAR_HEIGHT } from '@/constants/theme';
+import { askToConfirm } from '@/stores/overlays';
+
+export type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+
+/** Back, or Home when the screen was opened by a link. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+/** How much of the screen's bottom the home bar, and on a tab the tab bar, covers. */
+export function useBottomClearance(): number {
+  return useSafeAreaInsets().bottom + (use(BottomTabBarHeightContext) === undefined ? 0 : TAB_BAR_HEIGHT);
+}
+
+/** Asks before leaving a form with unsaved text. It returns the way out for after a save. */
+export function useLeaveGuard(unsaved: boolean): () => void {
+  const navigation = useNavigation();
+  const saved = useRef(false);
+  usePreventRemove(unsaved, ({ data }) => {
+    const leave = (): void => navigation.dispatch(data.action);
+    if (saved.current) leave();
+    else
+      askToConfirm({
+        title: 'Выйти без сохранения?',
+        text: 'То, что вы ввели, пропадёт.',
+        action: 'Выйти',
+        onConfirm: leave,
+      });
+  });
+  return () => {
+    saved.current = true;
+    goBack();
+  };
+}

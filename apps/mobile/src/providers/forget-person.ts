@@ -1,0 +1,11 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { MINE } from '@/api/types';
+import { forgetPersonalStores } from '@/stores/stored';
+import { clearPersonalShelves } from './shelves';
+
+/** Leaves nothing of the last person for the next one to see or send. */
+export async function forgetPerson(cache: QueryClient): Promise<void> {
+  forgetPersonalStores();
+  for (const query of cache.getQueryCache().findAll({ queryKey: [MINE] })) query.reset();
+  await clearPersonalShelves();
+}

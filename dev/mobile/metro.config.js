@@ -1,0 +1,4 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withStyles } = require('../../apps/mobile/metro-styles');
+
+module.exports = withStyles(getDefaultConfig(__dirname));

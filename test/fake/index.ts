@@ -1,0 +1,46 @@
+// An in-memory fake of the app's routes, for one shopper, built on the rules in packages/core.
+import { mayCall, Refusal, shopRoutes } from '@lukoshko/core';
+import { account } from './account';
+import { chat } from './chat';
+import { family } from './family';
+
+/** Each part adds its records to `state`, and returns its handlers by route name. */
+const PARTS = [account, family, chat];
+
+const nameOf = (route) => Object.keys(shopRoutes).find((name) => shopRoutes[name] === route);
+
+function parsed(route, input) {
+  const parts = ['params', 'query', 'headers', 'body'].filter((part) => route[part]);
+  const results = parts.map((part) => [part, route[part].safeParse(input[part] ?? {})]);
+  if (results.some(([, result]) => !result.success)) throw new Refusal('invalid_input');
+  return { ...input, ...Object.fromEntries(results.map(([part, result]) => [part, result.data])) };
+}
+
+export function fakeShop() {
+  const state = { offline: false };
+  const handlers = Object.assign({}, ...PARTS.map((part) => part(state)));
+
+  function connect(signedIn) {
+    const listeners = new Set();
+    return {
+      baseUrl: 'https://shop.test',
+      async send(route, input) {
+        listeners.forEach((listener) => listener(state.offline ? 'unreachable' : 'reached'));
+        if (state.offline) throw new Refusal('offline');
+        if (!mayCall(route.access, signedIn ? 'shopper' : 'guest')) throw new Refusal('unauthorized');
+        const answer = handlers[nameOf(route)]({ ...parsed(route, input), signedIn });
+        return route.response?.parse(answer);
+      },
+      accessToken: async () => (signedIn ? 'access' : null),
+      renew: async () => 'access',
+      signIn: async () => void (signedIn = true),
+      signOut: async () => void (signedIn = false),
+      subscribe(listener) {
+        listeners.add(listener);
+        return () => listeners.delete(listener);
+      },
+    };
+  }
+
+  return { state, handlers, services: (signedIn) => ({ connection: connect(signedIn) }) };
+}

@@ -1,6 +1,6 @@
 const palette = require('@lukoshko/core/palette.json');
 
-const { API_URL, GOOGLE_MAPS_KEY, MAP_TILES_URL, SENTRY_DSN, SENTRY_ORG, SENTRY_PROJECT } = process.env;
+const { env } = process;
 const picture = (name) => require.resolve(`./src/assets/${name}.png`);
 
 const CAMERA = 'Камера нужна, чтобы отправить фото в чат.';
@@ -71,8 +71,13 @@ module.exports = {
     ],
     ['expo-notifications', { icon: picture('outline'), color: palette.primary.text }],
     'expo-background-task',
-    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_KEY }],
-    ['@sentry/react-native/expo', { organization: SENTRY_ORG, project: SENTRY_PROJECT }],
+    ['react-native-maps', { androidGoogleMapsApiKey: env.GOOGLE_MAPS_KEY }],
+    ['@sentry/react-native/expo', { organization: env.SENTRY_ORG, project: env.SENTRY_PROJECT }],
   ],
-  extra: { apiUrl: API_URL, hasMapsKey: Boolean(GOOGLE_MAPS_KEY), mapTilesUrl: MAP_TILES_URL, sentryDsn: SENTRY_DSN },
+  extra: {
+    apiUrl: env.API_URL,
+    hasMapsKey: Boolean(env.GOOGLE_MAPS_KEY),
+    mapTilesUrl: env.MAP_TILES_URL,
+    sentryDsn: env.SENTRY_DSN,
+  },
 };

@@ -1,4 +1,4 @@
-import type { Page, ProductQuery, ProductSort, Tile } from '@lukoshko/core';
+import type { Page, ProductList, ProductQuery, ProductSort, Tile } from '@lukoshko/core';
 import { and, sql, type SQL } from 'drizzle-orm';
 import { array, rows } from '../../db/database';
 import { byOffset } from '../../db/paging';
@@ -8,13 +8,14 @@ import { refreshStale } from './refresh';
 const ORDERS: Record<ProductSort, SQL> = {
   popular: sql`in_stock desc, rating desc`,
   rating: sql`rating desc`,
+  new: sql`(select seq from products where id = product_id) desc`,
   price_asc: sql`price`,
   price_desc: sql`price desc`,
 };
 
-export async function listProducts(shop: Shop, query: ProductQuery): Promise<Page<Tile> & { total: number }> {
+export async function listProducts(shop: Shop, query: ProductQuery): Promise<ProductList> {
   await refreshStale(shop);
-  const { q, categoryId, dealId, ageMonths, inStock, sort } = query;
+  const { q, categoryId, dealId, ageMonths, inStock, sort = 'popular' } = query;
   const subtree = sql`with recursive tree as (select ${categoryId}::uuid as id union select c.id from categories c join tree on c.parent_id = tree.id) select id from tree`;
   const matches = and(
     sql`on_sale`,
@@ -31,7 +32,22 @@ export async function listProducts(shop: Shop, query: ProductQuery): Promise<Pag
           order by ${ORDERS[sort]}, product_id offset ${skip} limit ${take}`,
     ),
   );
-  return { ...page, items: page.items.map(({ tile }) => tile), total: page.items[0]?.total ?? 0 };
+  return {
+    ...page,
+    items: page.items.map(({ tile }) => tile),
+    total: page.items[0]?.total ?? 0,
+    facets: { price: null, inStock: 0, ageBands: [], brands: [], attributes: [] },
+    searchedInstead: null,
+  };
+}
+
+/** The feed: goods in stock, the most ordered first. */
+export async function popularTiles(
+  shop: Shop,
+  query: { ageMonths?: number; limit: number; cursor?: string },
+): Promise<Page<Tile>> {
+  const { items, nextCursor } = await listProducts(shop, { ...query, inStock: true });
+  return { items, nextCursor };
 }
 
 /** The tiles of those of these products that are on sale, for favourites and wish lists. */

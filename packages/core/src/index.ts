@@ -3,6 +3,7 @@ export * from './brand/palette';
 export * from './contract';
 export * from './reasons';
 export * from './rules/age';
+export * from './rules/availability';
 export * from './rules/codes';
 export * from './rules/ean13';
 export * from './rules/order-status';

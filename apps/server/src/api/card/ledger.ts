@@ -4,7 +4,8 @@ import { rows, transaction, type Tx } from '../../db/database';
 import { found } from '../../db/errors';
 import type { Shop } from '../../shop';
 import { notify } from '../notices/notify';
-import { bonusHolds, type bonusTxns } from './tables';
+import { currentCardId } from './queries';
+import { bonusHolds, closedCards, type bonusTxns } from './tables';
 
 /** A card that this transaction has locked. The functions here keep its figures current. */
 export interface LockedCard {
@@ -60,8 +61,7 @@ async function releaseDueHolds(shop: Shop, tx: Tx, card: LockedCard): Promise<vo
   );
 }
 
-/** Appends to the ledger. An entry with a `holdId` changes what is pending; any other changes the balance. */
-export async function post(shop: Shop, tx: Tx, card: LockedCard, given: Entry[]): Promise<void> {
+async function append(shop: Shop, tx: Tx, card: LockedCard, given: Entry[]): Promise<void> {
   const entries = given.filter((entry) => entry.amount !== 0);
   if (entries.length === 0) return;
   for (const { holdId, amount } of entries) card[holdId ? 'pending' : 'balance'] += amount;
@@ -72,6 +72,35 @@ export async function post(shop: Shop, tx: Tx, card: LockedCard, given: Entry[])
         select ${card.id}, ${shop.clock.now()}, entry.* from json_to_recordset(${JSON.stringify(entries)}) as entry(
           amount int, kind text, "holdId" uuid, "orderId" uuid, "receiptId" uuid, "storeId" uuid, "profileId" uuid, note text)`,
   );
+}
+
+/** Appends to the ledger. An entry with a `holdId` changes what is pending; any other changes the balance. */
+export async function post(shop: Shop, tx: Tx, card: LockedCard, entries: Entry[]): Promise<void> {
+  await append(shop, tx, card, entries);
+  if (card.closed) await settleClosedCard(shop, tx, card);
+}
+
+/**
+ * Returns still reach a closed card. What it would hold had it stayed open is written off if positive, and otherwise
+ * owed by its last member: the debt moves to the card that she uses now, or waits here until she has one.
+ */
+export async function settleClosedCard(shop: Shop, tx: Tx, card: LockedCard): Promise<void> {
+  const isCard = eq(closedCards.cardId, card.id);
+  const before = found(await tx.select().from(closedCards).where(isCard));
+  const writtenOff = Math.max(0, card.balance + before.writtenOff - before.debtMoved);
+  await append(shop, tx, card, [{ kind: 'expire', amount: before.writtenOff - writtenOff }]);
+
+  const successorCardId = card.balance === 0 ? null : await currentCardId(tx, before.successorId);
+  const moved = successorCardId ? card.balance : 0;
+  await tx
+    .update(closedCards)
+    .set({ writtenOff, debtMoved: before.debtMoved - moved })
+    .where(isCard);
+  if (!successorCardId) return;
+  await append(shop, tx, card, [{ kind: 'transfer', amount: -moved }]);
+  await post(shop, tx, await lockCard(shop, tx, successorCardId), [
+    { kind: 'transfer', amount: moved, note: 'Возврат покупки по прежней карте' },
+  ]);
 }
 
 /** A purchase's effect on the card. `id` is the order's or the receipt's. */
@@ -112,13 +141,19 @@ export async function reversePurchase(
   card: LockedCard,
   { id, origin, spent, earned }: Purchase,
 ): Promise<void> {
-  const [stillPending] = await rows<{ id: string }>(
-    tx,
-    sql`update bonus_holds set amount = amount - ${earned}, released = (amount = ${earned})
-        where id = ${id} and not released returning id`,
-  );
+  const [hold] = await tx.select().from(bonusHolds).where(eq(bonusHolds.id, id));
+  const stillPending = hold?.released === false;
+  if (stillPending) {
+    const amount = hold.amount - earned;
+    await tx
+      .update(bonusHolds)
+      .set({ amount, released: amount === 0 })
+      .where(eq(bonusHolds.id, id));
+  }
+  // Closing a card empties its holds: those bonuses never arrived, so there is nothing to take back.
+  const taken = hold?.amount === 0 ? 0 : earned;
   await post(shop, tx, card, [
-    { ...origin, kind: 'reversal', amount: -earned, holdId: stillPending?.id },
+    { ...origin, kind: 'reversal', amount: -taken, holdId: stillPending ? id : null },
     { ...origin, kind: 'reversal', amount: spent },
   ]);
 }

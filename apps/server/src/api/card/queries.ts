@@ -11,6 +11,12 @@ export function cardIdOf(profileId: string): SQL {
   return sql`(select f.card_id from profiles p join families f on f.id = p.family_id where p.id = ${profileId})`;
 }
 
+/** The same as a value; null once the account is gone. */
+export async function currentCardId(db: Db, profileId: string | null): Promise<string | null> {
+  if (!profileId) return null;
+  return found(await rows<{ id: string | null }>(db, sql`select ${cardIdOf(profileId)} as id`)).id;
+}
+
 /** A card as of this moment: bonuses whose wait is over count as balance, released yet or not. */
 export async function readCard(shop: Shop, db: Db, cardId: string | SQL): Promise<Answer<typeof cardSchema>> {
   const now = shop.clock.now();

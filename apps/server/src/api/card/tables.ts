@@ -20,6 +20,25 @@ export const cards = pgTable(
   () => [check('pending_not_negative', sql`pending >= 0`)],
 );
 
+/** What is kept of a card whose last member deleted her account, so that a debt outlives the account. */
+export const closedCards = pgTable(
+  'closed_cards',
+  {
+    cardId: uuid()
+      .primaryKey()
+      .references(() => cards.id),
+    /** A keyed hash of her phone. */
+    phoneHash: text().notNull(),
+    /** The account that has that phone now. */
+    successorId: uuid().references((): AnyPgColumn => profiles.id, { onDelete: 'set null' }),
+    /** The bonuses that she left unspent. */
+    writtenOff: integer().notNull().default(0),
+    /** The debt that has moved on to her later cards. */
+    debtMoved: integer().notNull().default(0),
+  },
+  (t) => [index().on(t.phoneHash), index().on(t.successorId)],
+);
+
 /**
  * The wait of one purchase's earnings; its id is the order's or the receipt's. Ledger rows under a hold count as
  * pending until it is released, so the ledger itself never has to change.

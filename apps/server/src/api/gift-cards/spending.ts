@@ -1,4 +1,4 @@
-import { plusDays, Refusal } from '@lukoshko/core';
+import { giftCardStatus, plusDays, Refusal } from '@lukoshko/core';
 import { and, eq, lt, sql } from 'drizzle-orm';
 import type { Tx } from '../../db/database';
 import { found } from '../../db/errors';
@@ -7,6 +7,14 @@ import { limitGuesses } from '../auth/attempts';
 import { giftCards, giftCardTxns, type GiftCardRow } from './tables';
 
 const REVIVAL_DAYS = 30;
+
+const WHY_NOT = {
+  pending_payment: 'gift_card_unknown',
+  void: 'gift_card_unknown',
+  blocked: 'gift_card_blocked',
+  spent: 'gift_card_spent',
+  expired: 'gift_card_expired',
+} as const;
 
 /** Finds a card by its normalised code, counting misses against `guesser`. Call it outside a transaction. */
 export async function giftCardByCode(shop: Shop, guesser: string, code: string): Promise<GiftCardRow> {
@@ -25,10 +33,8 @@ export async function lockGiftCard(tx: Tx, id: string): Promise<GiftCardRow> {
 
 /** What the card can pay now, or the reason that it can't. */
 export function spendableBalance(shop: Shop, card: GiftCardRow): number {
-  if (card.state === 'blocked') throw new Refusal('gift_card_blocked');
-  if (card.state !== 'active' || !card.validTo) throw new Refusal('gift_card_unknown');
-  if (card.balance === 0) throw new Refusal('gift_card_spent');
-  if (card.validTo < shop.today()) throw new Refusal('gift_card_expired');
+  const status = giftCardStatus(card, shop.today());
+  if (status !== 'active') throw new Refusal(WHY_NOT[status]);
   return card.balance;
 }
 

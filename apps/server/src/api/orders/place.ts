@@ -11,6 +11,7 @@ import { lockGiftCard, moveGiftMoney } from '../gift-cards/spending';
 import { giftCards } from '../gift-cards/tables';
 import { lockMember } from '../profile/service';
 import { promoUses } from '../promo/tables';
+import { markWishesGiven } from '../wishes/giving';
 import { announceOrder } from './announce';
 import { destinationOf } from './destination';
 import { locationOf, orderById, type FullOrder } from './queries';
@@ -133,6 +134,7 @@ export async function placeOrder(
       spent: quote.bonusSpent,
       earned: quote.earned,
     });
+    await markWishesGiven(tx, buyer, id);
     if (request.fromCart) await removeOrdered(tx, profileId, items);
 
     const order = await orderById(tx, id);

@@ -4,6 +4,8 @@ import type { Tx } from '../../db/database';
 import type { Shop } from '../../shop';
 import { moveStock } from '../catalogue/stock';
 import { voidGiftCard } from '../gift-cards/issuing';
+import { takeBackReviewBonuses } from '../reviews/bonus';
+import { freeUnboughtWishes } from '../wishes/giving';
 import { announceOrder, tellBuyer } from './announce';
 import { keptUnits, locationOf, orderById, type FullOrder, type LockedOrder } from './queries';
 import { refund } from './refund';
@@ -75,6 +77,9 @@ export async function removeUnits(
   }
   await refund(shop, tx, locked, { ...back, earned: order.earned - earned });
   for (const { id } of leavingCards) await voidGiftCard(shop, tx, id);
+  const changed = await orderById(tx, order.id);
+  await freeUnboughtWishes(tx, order.id);
+  if (isReturn) await takeBackReviewBonuses(shop, tx, changed);
   await moveStock(
     shop,
     tx,
@@ -83,7 +88,6 @@ export async function removeUnits(
     leaving.map(({ line, qty }) => ({ ...line, qty })),
   );
 
-  const changed = await orderById(tx, order.id);
   if (!isReturn && keptUnits(changed).length === 0 && cards.length === leavingCards.length) {
     return {
       order: await changeStatus(shop, tx, { order: changed, card }, 'cancelled', 'Товаров не оказалось в наличии'),

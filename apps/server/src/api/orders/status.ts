@@ -7,16 +7,21 @@ import { moveStock } from '../catalogue/stock';
 import { activateGiftCards, voidGiftCard } from '../gift-cards/issuing';
 import { promoUses } from '../promo/tables';
 import { audit } from '../team/audit';
+import { freeUnboughtWishes } from '../wishes/giving';
 import { announceOrder, readySms, STATUS_NEWS, tellBuyer } from './announce';
 import { keptUnits, locationOf, lockOrder, orderById, type FullOrder, type LockedOrder } from './queries';
 import { refund } from './refund';
 import { orders } from './tables';
+
+/** Erases all that could name an order's buyer. A reason for cancelling is free text, so it goes too. */
+export const NO_CONTACT = { contactName: null, contactPhone: null, addressId: null, address: null, cancelReason: null };
 
 async function undo(shop: Shop, tx: Tx, locked: LockedOrder): Promise<void> {
   const { order } = locked;
   await refund(shop, tx, locked, { bonus: order.bonusSpent, gift: order.giftCardUsed, earned: order.earned });
   for (const { id } of order.giftCards.filter(({ voided }) => !voided)) await voidGiftCard(shop, tx, id);
   await tx.delete(promoUses).where(eq(promoUses.orderId, order.id));
+  await freeUnboughtWishes(tx, order.id);
   await moveStock(shop, tx, 'release', locationOf(order), keptUnits(order));
 }
 
@@ -57,7 +62,7 @@ export async function changeStatus(
       cancelReason: cancelling ? reason : null,
       collectBy: status === 'ready' ? later(now, shop.settings.PICKUP_DAYS * DAY) : null,
       deliveredAt: status === 'delivered' ? now : null,
-      ...(forget && { contactName: null, contactPhone: null, address: null, cancelReason: null }),
+      ...(forget && NO_CONTACT),
     })
     .where(eq(orders.id, order.id));
   await tellBuyer(shop, tx, order, cancelling && reason ? `${STATUS_NEWS[status]}. ${reason}` : STATUS_NEWS[status]);

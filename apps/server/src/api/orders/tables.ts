@@ -49,6 +49,10 @@ export const orders = pgTable(
     index().on(t.profileId, t.number),
     index('orders_open_index').on(t.profileId).where(isOpen),
     index().on(t.cardId),
+    index().on(t.createdAt),
+    index().on(t.status, t.number),
+    index().on(t.storeId, t.status, t.number),
+    index().on(t.storeId, t.number),
     index()
       .on(t.collectBy)
       .where(sql`collect_by is not null`),

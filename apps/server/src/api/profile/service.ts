@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { rows, type Db, type Tx } from '../../db/database';
 import { found } from '../../db/errors';
 import type { Shop } from '../../shop';
+import { resumeDebts } from '../card/closing';
 import { foundFamily } from '../family/founding';
 import { profiles, type ProfileRow } from './tables';
 
@@ -20,6 +21,7 @@ export async function findOrCreateProfile(
   const profile = found(
     await tx.insert(profiles).values({ id, phone, familyId: family.id, joinedAt: now, createdAt: now }).returning(),
   );
+  await resumeDebts(shop, tx, profile);
   return { profile, isNew: true };
 }
 

@@ -3,9 +3,10 @@ import { mayCall, Refusal, shopRoutes } from '@lukoshko/core';
 import { account } from './account';
 import { chat } from './chat';
 import { family } from './family';
+import { shopping } from './shopping';
 
 /** Each part adds its records to `state`, and returns its handlers by route name. */
-const PARTS = [account, family, chat];
+const PARTS = [account, shopping, family, chat];
 
 const nameOf = (route) => Object.keys(shopRoutes).find((name) => shopRoutes[name] === route);
 

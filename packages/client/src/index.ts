@@ -1,3 +1,5 @@
 export * from './api';
 export * from './connection';
 export * from './pages';
+export * from './socket';
+export * from './transcript';

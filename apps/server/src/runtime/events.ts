@@ -1,11 +1,25 @@
+import type { RoomKind } from '@lukoshko/core';
 import { sql } from 'drizzle-orm';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { rows, type Db } from '../db/database';
 
+/** Enough of a room to tell who its members are. */
+export interface RoomRef {
+  id: string;
+  kind: RoomKind;
+  ownerId: string | null;
+}
+
 /** Events carry ids, never content: a listener reads what it needs, and a payload must stay under 8,000 bytes. */
 export type LiveEvent =
   | { topic: 'notice'; profileIds: string[] }
+  /** Notices were put in many inboxes at once. */
+  | { topic: 'campaign' }
+  /** A message was sent, or was hidden or restored. */
+  | { topic: 'message' | 'report'; room: RoomRef; messageId: string }
+  /** Something that only staff see has changed in a room. */
+  | { topic: 'room'; room: RoomRef }
   | { topic: 'order'; orderId: string; profileId: string | null; storeId: string | null }
   | { topic: 'session_ended'; sessionId: string }
   /** This process lost the database for a while, and may have missed events. */

@@ -5,6 +5,8 @@ import { found } from '../../db/errors';
 import { byOffset } from '../../db/paging';
 import { serve, type Domain } from '../../http/domain';
 import type { Shop } from '../../shop';
+import { eraseRooms } from '../chat/erase';
+import { chatRooms } from '../chat/tables';
 import { lockMember } from '../profile/service';
 import { childrenSeenBy } from './queries';
 import { children } from './tables';
@@ -52,7 +54,10 @@ export const childrenDomain: Domain = {
     },
     async removeChild(shop, { caller, params: { id } }) {
       await ownChild(shop, caller.id, id);
-      await shop.db.delete(children).where(eq(children.id, id));
+      await transaction(shop.db, async (tx) => {
+        await eraseRooms(shop, tx, eq(chatRooms.childId, id));
+        await tx.delete(children).where(eq(children.id, id));
+      });
     },
   }),
 };

@@ -26,8 +26,16 @@ export function createOutbox(): Outbox {
 export interface MovableClock {
   now(): Date;
   advance(milliseconds: number): void;
+  /** How far it is ahead of the real time, in milliseconds. */
+  offset(): number;
+  /** Set by an entry that keeps the offset between runs. */
+  save?(): Promise<void>;
 }
 
 export function movableClock(offset = 0): MovableClock {
-  return { now: () => new Date(Date.now() + offset), advance: (milliseconds) => void (offset += milliseconds) };
+  return {
+    now: () => new Date(Date.now() + offset),
+    advance: (milliseconds) => void (offset += milliseconds),
+    offset: () => offset,
+  };
 }

@@ -1,0 +1,27 @@
+import { rows, type Db } from '@lukoshko/server/db/database';
+import { sql } from 'drizzle-orm';
+
+/** What the dev server remembers about a database. It lives in a schema of its own, outside the migrations. */
+interface Memory {
+  demo?: 'loading' | 'loaded';
+  clockOffset?: number;
+}
+
+async function prepare(db: Db): Promise<void> {
+  await db.execute(
+    sql`create schema if not exists dev; create table if not exists dev.memory (key text primary key, value jsonb)`,
+  );
+}
+
+export async function recall(db: Db): Promise<Memory> {
+  await prepare(db);
+  const kept = await rows<{ key: string; value: unknown }>(db, sql`select key, value from dev.memory`);
+  return Object.fromEntries(kept.map(({ key, value }) => [key, value]));
+}
+
+export async function remember<Key extends keyof Memory>(db: Db, key: Key, value: Memory[Key]): Promise<void> {
+  await prepare(db);
+  await db.execute(
+    sql`insert into dev.memory values (${key}, ${JSON.stringify(value)}) on conflict (key) do update set value = excluded.value`,
+  );
+}

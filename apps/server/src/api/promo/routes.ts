@@ -1,11 +1,30 @@
-import { priceOrder, promoRoutes, Refusal } from '@lukoshko/core';
-import { promoCodeRoutes } from '@lukoshko/core/staff';
-import { transaction } from '../../db/database';
+import { priceOrder, promoRoutes } from '@lukoshko/core';
+import { promoCodeForm, promoCodeRoutes } from '@lukoshko/core/staff';
+import { desc, sql } from 'drizzle-orm';
 import { serve, type Domain } from '../../http/domain';
+import { recordEditor } from '../editors/records';
 import { memberOf } from '../profile/service';
-import { audit } from '../team/audit';
 import { usablePromo } from './service';
 import { promoCodes } from './tables';
+
+const editor = recordEditor({
+  table: promoCodes,
+  form: promoCodeForm,
+  searchIn: [promoCodes.code],
+  order: [desc(promoCodes.validTo), promoCodes.code],
+  counts: { timesUsed: sql<number>`(select count(*)::int from promo_uses where promo_id = promo_codes.id)` },
+  unique: ['code', 'code_taken'],
+  audit: {
+    action: 'promo_code_change',
+    details: ({ code, kind, value, minSubtotal, validTo, perUserLimit }) => ({
+      title: code,
+      [kind === 'percent' ? 'percentOff' : 'amountOff']: value,
+      minSubtotal,
+      validTo,
+      perUserLimit,
+    }),
+  },
+});
 
 export const promoDomain: Domain = {
   endpoints: serve(
@@ -16,18 +35,10 @@ export const promoDomain: Domain = {
         const promo = await usablePromo(shop, shop.db, body.code, phone, body.subtotal);
         return { ...promo, promoDiscount: priceOrder({ goods: body.subtotal, promo }).promoDiscount };
       },
-      createPromoCode: (shop, { caller, body }) =>
-        transaction(shop.db, async (tx) => {
-          const [promo] = await tx.insert(promoCodes).values(body).onConflictDoNothing().returning();
-          if (!promo) throw new Refusal('code_taken');
-          await audit(shop, tx, {
-            actorId: caller.id,
-            action: 'promo_code_change',
-            subjectId: promo.id,
-            details: body,
-          });
-          return promo;
-        }),
+      findPromoCodes: editor.find,
+      createPromoCode: editor.create,
+      updatePromoCode: editor.update,
+      deletePromoCode: editor.remove,
     },
   ),
 };

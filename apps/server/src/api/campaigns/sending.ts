@@ -1,12 +1,13 @@
 import { Refusal } from '@lukoshko/core';
 import { changedFields, type CampaignForm } from '@lukoshko/core/staff';
-import { and, eq, gt, isNull, lte, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { transaction, type Tx } from '../../db/database';
 import { found } from '../../db/errors';
 import { publish } from '../../runtime/events';
 import type { Job } from '../../runtime/jobs';
 import { tokenHash } from '../../runtime/secrets';
 import type { Shop } from '../../shop';
+import { isPublished, isRunning } from '../content/queries';
 import { deals, news } from '../content/tables';
 import { refusalAt } from '../editors/records';
 import { audit } from '../team/audit';
@@ -40,9 +41,9 @@ function linkOf({ dealId, newsId }: CampaignForm): string {
 
 /** A notice can't be taken back, so it may lead only to what customers can open now. */
 async function checkLink(tx: Tx, { dealId, newsId }: CampaignForm, now: Date): Promise<void> {
-  if (dealId && !(await tx.$count(deals, and(eq(deals.id, dealId), lte(deals.startsAt, now), gt(deals.endsAt, now)))))
+  if (dealId && !(await tx.$count(deals, and(eq(deals.id, dealId), isRunning(now)))))
     throw refusalAt('dealId', 'link_not_live');
-  if (newsId && !(await tx.$count(news, and(eq(news.id, newsId), lte(news.publishedAt, now)))))
+  if (newsId && !(await tx.$count(news, and(eq(news.id, newsId), isPublished(now)))))
     throw refusalAt('newsId', 'link_not_live');
 }
 

@@ -14,5 +14,5 @@ export const faqEditor = recordEditor({
   table: faq,
   form: faqForm,
   searchIn: [faq.question, faq.answer],
-  order: [faq.sort, faq.question],
+  order: [faq.sort],
 });

@@ -42,7 +42,7 @@ export const campaignRoutes = {
     response: z.object({ count: z.int() }),
   }),
   sendCampaign: route('POST /staff/campaigns', MANAGERS, 'Send a promotional notice, once for each key', {
-    headers: z.looseObject({ 'idempotency-key': text(200) }),
+    headers: z.object({ 'idempotency-key': text(200) }),
     body: campaignForm,
     response: campaignRow,
   }),

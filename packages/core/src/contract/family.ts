@@ -22,7 +22,7 @@ export const familySchema = z.object({
   ownerId: z.string(),
   cardId: z.string(),
   cardNumber: z.string(),
-  /** Kopecks paid for delivered orders and till receipts, less returns. */
+  /** Delivered orders and till receipts in kopecks, after promo codes and returns, however they were paid for. */
   purchases: z.int(),
   /** The owner first, then the longest-standing. */
   members: z.array(

@@ -12,6 +12,7 @@ import { notify } from '../notices/notify';
 import { orders } from '../orders/tables';
 import { lockMember, memberOf } from '../profile/service';
 import { profiles } from '../profile/tables';
+import { receipts } from '../till/tables';
 import { familyByInvite } from './invites';
 import { familyOf, familySeenBy, type Household } from './queries';
 import { families } from './tables';
@@ -61,6 +62,7 @@ export async function joinFamily(shop: Shop, profileId: string, code: string): P
 
     await mergeCard(shop, tx, { from, into: await lockCard(shop, tx, cardId), profileId });
     await tx.update(orders).set({ cardId }).where(eq(orders.cardId, from.id));
+    await tx.update(receipts).set({ cardId }).where(eq(receipts.cardId, from.id));
     await tx.update(profiles).set({ familyId: host.id, joinedAt: shop.clock.now() }).where(eq(profiles.id, profileId));
     await tx.delete(families).where(eq(families.id, own.id));
     await notify(shop, tx, [host.ownerId], {

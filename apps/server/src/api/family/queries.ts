@@ -51,8 +51,9 @@ export async function familySeenBy(shop: Shop, db: Db, profileId: string): Promi
     await rows<Pick<Shown, 'cardNumber' | 'purchases'>>(
       db,
       sql`select number as "cardNumber",
-                 (select coalesce(sum(total), 0) from orders where card_id = c.id and status = 'delivered')::float8
-                   as purchases
+                 (select coalesce(sum(subtotal - promo_discount), 0)::float8 from orders
+                  where card_id = c.id and status = 'delivered')
+                 + (select coalesce(sum(purchased), 0) from receipts where card_id = c.id) as purchases
           from cards c where id = ${cardId}`,
     ),
   );

@@ -4,11 +4,13 @@ import { array, rows, type Db } from '../../db/database';
 import { found } from '../../db/errors';
 import { isOnSale, offerOf, offersOf, priced, type RawOffer } from './offers';
 
+/** Costs one index probe for each category, however many goods there are. */
 export function categoriesOnSale(db: Db): Promise<Category[]> {
   return rows(
     db,
     sql`with recursive stocked as (
-          select c.* from categories c where exists (select from listing l where l.category_id = c.id and l.on_sale)
+          select c.* from categories c
+          where c.id = (select category_id from listing where on_sale and category_id >= c.id order by 1 limit 1)
           union
           select parent.* from categories parent join stocked on stocked.parent_id = parent.id
         )

@@ -1,61 +1,65 @@
-import type { Page, ProductList, ProductQuery, ProductSort, Tile } from '@lukoshko/core';
-import { and, sql, type SQL } from 'drizzle-orm';
-import { array, rows } from '../../db/database';
-import { byOffset } from '../../db/paging';
+import type { Page, PageQuery, ProductList, ProductQuery, Tile } from '@lukoshko/core';
+import { sql } from 'drizzle-orm';
+import { rows } from '../../db/database';
 import type { Shop } from '../../shop';
-import { refreshStale } from './refresh';
+import { findGoods, type Matches } from '../search/find';
+import { recordMiss } from '../search/misses';
+import type { Good } from './goods';
+import { currentMirror, type Mirror } from './mirror';
+import { pickPage } from './order';
+import { sift } from './sift';
+import { tilesOf } from './tiles';
 
-const ORDERS: Record<ProductSort, SQL> = {
-  popular: sql`in_stock desc, rating desc`,
-  rating: sql`rating desc`,
-  new: sql`(select seq from products where id = product_id) desc`,
-  price_asc: sql`price`,
-  price_desc: sql`price desc`,
-};
+const suitsAge = ({ ageFrom, ageTo }: Good, months: number | undefined): boolean =>
+  months === undefined || (months >= ageFrom && months <= ageTo);
+
+/** The goods that the list is about, before the filters that have facets. */
+async function scopeOf(shop: Shop, mirror: Mirror, query: ProductQuery): Promise<Matches> {
+  const { q, dealId, categoryId, ageMonths, cursor } = query;
+  const matches = q ? await findGoods(shop.db, mirror, q) : undefined;
+  let goods = matches?.goods;
+  if (q && goods?.length === 0 && !cursor) await recordMiss(shop, q);
+  if (dealId) {
+    const dealt = await rows<{ seq: number }>(
+      shop.db,
+      sql`select p.seq::float8 from deal_products dp join products p on p.id = dp.product_id where dp.deal_id = ${dealId}`,
+    );
+    const seqs = new Set(dealt.map(({ seq }) => seq));
+    goods = goods?.filter(({ seq }) => seqs.has(seq)) ?? mirror.goods.withSeqs([...seqs]);
+  }
+  if (categoryId) {
+    const ids = mirror.tree.idsUnder(categoryId);
+    const subtree = new Set<string | null>(ids);
+    goods = goods?.filter((good) => subtree.has(good.categoryId)) ?? mirror.goods.inCategories(ids);
+  }
+  goods ??= mirror.goods.all();
+  return { ...matches, goods: ageMonths === undefined ? goods : goods.filter((good) => suitsAge(good, ageMonths)) };
+}
 
 export async function listProducts(shop: Shop, query: ProductQuery): Promise<ProductList> {
-  await refreshStale(shop);
-  const { q, categoryId, dealId, ageMonths, inStock, sort = 'popular' } = query;
-  const subtree = sql`with recursive tree as (select ${categoryId}::uuid as id union select c.id from categories c join tree on c.parent_id = tree.id) select id from tree`;
-  const matches = and(
-    sql`on_sale`,
-    sql`words @@ plainto_tsquery('russian', ${q?.toLowerCase()})`.if(q),
-    sql`category_id in (${subtree})`.if(categoryId),
-    sql`product_id in (select product_id from deal_products where deal_id = ${dealId})`.if(dealId),
-    sql`${ageMonths} between age_from and age_to`.if(ageMonths !== undefined),
-    sql`in_stock`.if(inStock),
-  );
-  const page = await byOffset(query, (skip, take) =>
-    rows<{ tile: Tile; total: number }>(
-      shop.db,
-      sql`select tile, count(*) over ()::int as total from listing where ${matches}
-          order by ${ORDERS[sort]}, product_id offset ${skip} limit ${take}`,
-    ),
-  );
-  return {
-    ...page,
-    items: page.items.map(({ tile }) => tile),
-    total: page.items[0]?.total ?? 0,
-    facets: { price: null, inStock: 0, ageBands: [], brands: [], attributes: [] },
-    searchedInstead: null,
-  };
+  const mirror = await currentMirror(shop);
+  const { goods, relevanceOf, searchedInstead = null } = await scopeOf(shop, mirror, query);
+  const { kept, facets } = sift(goods, query, mirror.goods);
+  const { items, nextCursor } = pickPage(kept, query, relevanceOf);
+  return { total: kept.length, items: await tilesOf(shop.db, items), nextCursor, facets, searchedInstead };
 }
 
 /** The feed: goods in stock, the most ordered first. */
-export async function popularTiles(
-  shop: Shop,
-  query: { ageMonths?: number; limit: number; cursor?: string },
-): Promise<Page<Tile>> {
-  const { items, nextCursor } = await listProducts(shop, { ...query, inStock: true });
-  return { items, nextCursor };
+export async function popularTiles(shop: Shop, query: PageQuery & { ageMonths?: number }): Promise<Page<Tile>> {
+  const { goods } = await currentMirror(shop);
+  const { items, nextCursor } = pickPage(
+    goods.all().filter((good) => good.inStock && suitsAge(good, query.ageMonths)),
+    query,
+  );
+  return { items: await tilesOf(shop.db, items), nextCursor };
 }
 
 /** The tiles of those of these products that are on sale, for favourites and wish lists. */
 export async function tilesById(shop: Shop, productIds: string[]): Promise<Map<string, Tile>> {
-  await refreshStale(shop);
-  const tiles = await rows<{ tile: Tile }>(
+  await currentMirror(shop);
+  const tiles = await tilesOf(
     shop.db,
-    sql`select tile from listing where on_sale and product_id = any(${array(productIds)})`,
+    productIds.map((id) => ({ id })),
   );
-  return new Map(tiles.map(({ tile }) => [tile.id, tile]));
+  return new Map(tiles.map((tile) => [tile.id, tile]));
 }

@@ -1,20 +1,23 @@
-import { MAX_AGE_MONTHS, type Tile } from '@lukoshko/core';
-import { sql } from 'drizzle-orm';
-import { array, rows, transaction, type Tx } from '../../db/database';
-import type { Shop } from '../../shop';
+import { isAnywhere, type Tile } from '@lukoshko/core';
+import { sql, type SQL } from 'drizzle-orm';
+import { array, rows, transaction, type Database, type Tx } from '../../db/database';
 import { offersOf, priced, type RawOffer } from '../catalogue/offers';
+import { indexTexts, type ProductText } from '../search/texts';
 
 const BATCH = 1000;
+/** Of a longer description, search reads only the start. */
+const SEARCHED_CHARACTERS = 5000;
 
 interface Source extends Omit<Tile, 'price' | 'oldPrice' | 'priceVaries' | 'inStock' | 'soleVariantId'> {
+  seq: number;
   description: string;
   offers: RawOffer[];
   staleAt: Date | null;
 }
 
-function listingRow({ offers, description, staleAt, ...product }: Source): object {
+function rowsFor({ seq, description, offers, staleAt, ...product }: Source): { listed: object; searched: ProductText } {
   const variants = offers.map(priced).sort((a, b) => a.price - b.price);
-  const stocked = variants.filter((variant) => variant.stock.some(({ qty }) => qty > 0));
+  const stocked = variants.filter(isAnywhere);
   const shown = stocked.length > 0 ? stocked : variants;
   const { price = 0, oldPrice = null } = shown[0] ?? {};
   const tile: Tile = {
@@ -25,20 +28,22 @@ function listingRow({ offers, description, staleAt, ...product }: Source): objec
     inStock: stocked.length > 0,
     soleVariantId: variants.length === 1 ? (variants[0]?.id ?? null) : null,
   };
-  const hasAge = product.ageMinMonths !== null || product.ageMaxMonths !== null;
+  const choices = offers.flatMap(({ attributes }) => Object.values(attributes));
   return {
-    product_id: product.id,
-    category_id: product.categoryId,
-    on_sale: variants.length > 0,
-    in_stock: tile.inStock,
-    price,
-    age_from: hasAge ? (product.ageMinMonths ?? 0) : null,
-    age_to: hasAge ? (product.ageMaxMonths ?? MAX_AGE_MONTHS) : null,
-    rating: product.ratingAvg,
-    // Folded here, because a database with locale C can't fold Cyrillic.
-    text: `${product.title} ${product.brand} ${description}`.toLowerCase(),
-    tile,
-    stale_at: staleAt,
+    listed: {
+      product_id: product.id,
+      category_id: product.categoryId,
+      on_sale: offers.length > 0,
+      tile,
+      variants: offers.map((offer) => ({ attributes: offer.attributes, inStock: isAnywhere(offer) })),
+      stale_at: staleAt,
+    },
+    searched: {
+      id: product.id,
+      seq,
+      text: [product.title, product.brand, ...choices, description].join(' '),
+      skus: offers.map(({ sku }) => sku).filter(Boolean),
+    },
   };
 }
 
@@ -51,7 +56,8 @@ export async function refreshListing(tx: Tx, productIds: readonly string[], now:
     await rows(tx, sql`select from listing where product_id = any(${ids}) order by product_id for no key update`);
     const sources = await rows<Source>(
       tx,
-      sql`select p.id, p.category_id as "categoryId", p.title, p.brand, p.description, p.photos[1] as photo,
+      sql`select p.id, p.seq::float8, p.category_id as "categoryId", p.title, p.brand, p.photos[1] as photo,
+                 left(p.description, ${SEARCHED_CHARACTERS}) as description,
                  p.age_min_months as "ageMinMonths", p.age_max_months as "ageMaxMonths",
                  p.rating_avg as "ratingAvg", p.rating_count as "ratingCount", ${offersOf(now)} as offers,
                  (select min(case when d.starts_at > ${now} then d.starts_at else d.ends_at end)
@@ -59,31 +65,28 @@ export async function refreshListing(tx: Tx, productIds: readonly string[], now:
                   where v.product_id = p.id and d.ends_at > ${now}) as "staleAt"
           from products p where p.id = any(${ids})`,
     );
+    const fresh = sources.map(rowsFor);
     await rows(
       tx,
-      sql`insert into listing (product_id, category_id, on_sale, in_stock, price, age_from, age_to, rating, words, tile, stale_at)
-          select product_id, category_id, on_sale, in_stock, price, age_from, age_to, rating, to_tsvector('russian', text), tile, stale_at
-          from json_to_recordset(${JSON.stringify(sources.map(listingRow))}) as given(
-            product_id uuid, category_id uuid, on_sale bool, in_stock bool, price int, age_from int, age_to int,
-            rating float8, text text, tile json, stale_at timestamptz)
-          on conflict (product_id) do update set
-            category_id = excluded.category_id, on_sale = excluded.on_sale, in_stock = excluded.in_stock,
-            price = excluded.price, age_from = excluded.age_from, age_to = excluded.age_to, rating = excluded.rating,
-            words = excluded.words, tile = excluded.tile, stale_at = excluded.stale_at`,
+      sql`insert into listing as l (product_id, category_id, on_sale, tile, variants, stale_at)
+          select * from json_to_recordset(${JSON.stringify(fresh.map(({ listed }) => listed))})
+            as given(product_id uuid, category_id uuid, on_sale bool, tile json, variants json, stale_at timestamptz)
+          on conflict (product_id) do update
+          set category_id = excluded.category_id, on_sale = excluded.on_sale, tile = excluded.tile,
+              variants = excluded.variants, stale_at = excluded.stale_at, changed_by = default
+          where (l.tile::text, l.variants::text, l.stale_at)
+                is distinct from (excluded.tile::text, excluded.variants::text, excluded.stale_at)`,
+    );
+    await indexTexts(
+      tx,
+      fresh.map(({ searched }) => searched),
     );
   }
 }
 
-/** Reprices the products whose deal has just begun or ended. */
-export async function refreshStale({ db, clock }: Shop): Promise<void> {
-  const now = clock.now();
-  const stale = await rows<{ id: string }>(db, sql`select product_id as id from listing where stale_at <= ${now}`);
-  if (stale.length > 0)
-    await transaction(db, (tx) =>
-      refreshListing(
-        tx,
-        stale.map(({ id }) => id),
-        now,
-      ),
-    );
+/** Refreshes the products whose `id` a query gives, holding few locks at a time so that checkouts go on. */
+export async function refreshFound(db: Database, query: SQL, now: Date): Promise<void> {
+  const ids = (await rows<{ id: string }>(db, query)).map(({ id }) => id);
+  for (let start = 0; start < ids.length; start += BATCH)
+    await transaction(db, (tx) => refreshListing(tx, ids.slice(start, start + BATCH), now));
 }

@@ -1,7 +1,19 @@
 import { listingRoutes } from '@lukoshko/core';
+import { sql } from 'drizzle-orm';
 import { serve, type Domain } from '../../http/domain';
+import { currentMirror } from './mirror';
+import { countPopularity } from './popularity';
 import { listProducts } from './queries';
+import { refreshFound } from './refresh';
 
 export const listingDomain: Domain = {
   endpoints: serve(listingRoutes, { listProducts: (shop, { query }) => listProducts(shop, query) }),
+  chores: [countPopularity],
+  async attach(shop) {
+    // A release that changes how words are indexed empties `search_texts` in a migration, and this fills it again.
+    const unindexed = sql`select id from products p where not exists (select from search_texts where product_id = p.id)`;
+    await refreshFound(shop.db, unindexed, shop.clock.now());
+    // Loaded before the server listens, so that no shopper waits for it.
+    (await currentMirror(shop)).goods.vocabulary();
+  },
 };

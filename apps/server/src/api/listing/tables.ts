@@ -1,10 +1,19 @@
-import type { Tile } from '@lukoshko/core';
+import type { Attributes, Tile } from '@lukoshko/core';
 import { sql } from 'drizzle-orm';
-import { boolean, customType, doublePrecision, index, integer, json, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, customType, doublePrecision, index, integer, json, pgTable, uuid } from 'drizzle-orm/pg-core';
 import { moment } from '../../db/columns';
 import { products } from '../catalogue/tables';
 
-const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
+const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' }); // OLD
+
+const thisTransaction = sql`pg_current_xact_id()::text::bigint`;
+/** The transaction that last wrote the row, by which each process's mirror finds what is new to it. */
+const tracked = { changedBy: bigint({ mode: 'number' }).notNull().default(thisTransaction) };
+
+export interface ListedVariant {
+  attributes: Attributes;
+  inStock: boolean;
+}
 
 /** A row for each product, from which lists and search read. `refreshListing` keeps it true. */
 export const listing = pgTable(
@@ -15,23 +24,34 @@ export const listing = pgTable(
       .references(() => products.id, { onDelete: 'cascade' }),
     categoryId: uuid(),
     onSale: boolean().notNull(),
-    inStock: boolean().notNull(),
-    price: integer().notNull(),
-    ageFrom: integer(),
-    ageTo: integer(),
-    rating: doublePrecision().notNull(),
-    words: tsvector().notNull(),
+    inStock: boolean(), // OLD
+    price: integer(), // OLD
+    ageFrom: integer(), // OLD
+    ageTo: integer(), // OLD
+    rating: doublePrecision(), // OLD
+    words: tsvector(), // OLD
     tile: json().$type<Tile>().notNull(),
+    variants: json().$type<ListedVariant[]>().notNull().default([]),
     /** When a deal next changes this product's price. */
     staleAt: moment(),
+    ...tracked,
   },
   (t) => [
     index()
       .on(t.categoryId)
       .where(sql`on_sale`),
-    index().using('gin', t.words),
+    index().on(t.changedBy),
     index()
       .on(t.staleAt)
       .where(sql`stale_at is not null`),
   ],
+);
+
+/** The orders that `popularity` sums: those of the last 30 days that aren't cancelled. */
+export const countedOrders = pgTable('counted_orders', { orderId: uuid().primaryKey() });
+
+export const popularity = pgTable(
+  'popularity',
+  { productId: uuid().primaryKey(), units: integer().notNull(), ...tracked },
+  (t) => [index().on(t.changedBy)],
 );

@@ -1,13 +1,11 @@
 import { searchRoutes } from '@lukoshko/core';
 import { serve, type Domain } from '../../http/domain';
-import { listProducts } from '../listing/queries';
+import { trimMisses } from './misses';
+import { suggest } from './suggest';
+import { settleTextIndex } from './texts';
+import { tuningEndpoints } from './tuning';
 
 export const searchDomain: Domain = {
-  endpoints: serve(searchRoutes, {
-    suggest: async (shop, { query }) => ({
-      phrases: [],
-      categories: [],
-      products: (await listProducts(shop, { ...query, limit: 5 })).items,
-    }),
-  }),
+  endpoints: [...serve(searchRoutes, { suggest: (shop, { query }) => suggest(shop, query.q) }), ...tuningEndpoints],
+  chores: [trimMisses, settleTextIndex],
 };

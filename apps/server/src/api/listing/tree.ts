@@ -1,0 +1,46 @@
+import type { Category } from '@lukoshko/core';
+import { shareRoot } from '../search/readings';
+import { rootsOf } from '../search/roots';
+import { wordsOf } from '../search/words';
+
+export class CategoryTree {
+  private readonly byId: Map<string | null, Category>;
+  private readonly subtrees = new Map<string, Set<string>>();
+  private readonly titles: { category: Category; words: string[]; roots: string[] }[];
+
+  constructor(readonly all: Category[]) {
+    this.byId = new Map(all.map((category) => [category.id, category]));
+    this.titles = all.map((category) => {
+      const words = wordsOf(category.title);
+      return { category, words, roots: words.flatMap(rootsOf) };
+    });
+    for (const { id } of all) {
+      // Stops at a category already passed, should parents ever form a ring.
+      for (let above = this.get(id); above && !this.subtrees.get(above.id)?.has(id); above = this.get(above.parentId))
+        this.subtrees.set(above.id, (this.subtrees.get(above.id) ?? new Set<string>()).add(id));
+    }
+  }
+
+  get(id: string | null): Category | undefined {
+    return this.byId.get(id);
+  }
+
+  /** A category's id and those of all the categories under it. */
+  idsUnder(id: string): string[] {
+    return [...(this.subtrees.get(id) ?? [])];
+  }
+
+  /** The categories with all of these folded words in their titles. */
+  named(searched: string[], { unfinished = false } = {}): Category[] {
+    const wanted = searched.map((word) => ({ word, forms: rootsOf(word) }));
+    return this.titles
+      .filter(
+        ({ words, roots }) =>
+          wanted.length > 0 &&
+          wanted.every(
+            ({ word, forms }) => shareRoot(forms, roots) || (unfinished && words.some((own) => own.startsWith(word))),
+          ),
+      )
+      .map(({ category }) => category);
+  }
+}

@@ -1,0 +1,51 @@
+import { Refusal } from '@lukoshko/core';
+import { searchTuningRoutes, type Synonym } from '@lukoshko/core/staff';
+import { desc, eq, sql } from 'drizzle-orm';
+import { transaction, type Database, type Tx } from '../../db/database';
+import { found, isDuplicate } from '../../db/errors';
+import { byOffset } from '../../db/paging';
+import { serve } from '../../http/domain';
+import { missedSearches, synonyms } from './tables';
+
+async function saveSynonym(db: Database, write: (tx: Tx) => Promise<Synonym[]>): Promise<Synonym> {
+  try {
+    return await transaction(db, async (tx) => {
+      const saved = found(await write(tx));
+      // If the phrase still finds nothing, the next search for it lists it again.
+      await tx.delete(missedSearches).where(eq(missedSearches.phrase, saved.phrase));
+      return saved;
+    });
+  } catch (error) {
+    if (!isDuplicate(error)) throw error;
+    throw new Refusal('invalid_input', { details: [{ path: 'meaning', message: 'Такой синоним уже есть' }] });
+  }
+}
+
+export const tuningEndpoints = serve(searchTuningRoutes, {
+  listSynonyms: ({ db }, { query }) =>
+    byOffset(query, (skip, take) =>
+      db
+        .select()
+        .from(synonyms)
+        .where(sql`strpos(phrase || ' ' || meaning, ${query.q.toLowerCase()}) > 0`)
+        .orderBy(synonyms.phrase, synonyms.meaning)
+        .offset(skip)
+        .limit(take),
+    ),
+  createSynonym: ({ db }, { body }) => saveSynonym(db, (tx) => tx.insert(synonyms).values(body).returning()),
+  updateSynonym: ({ db }, { params, body }) =>
+    saveSynonym(db, (tx) => tx.update(synonyms).set(body).where(eq(synonyms.id, params.id)).returning()),
+  deleteSynonym: async ({ db }, { params }) =>
+    found(await db.delete(synonyms).where(eq(synonyms.id, params.id)).returning()),
+  listMissedSearches: ({ db }, { query }) =>
+    byOffset(query, (skip, take) =>
+      db
+        .select()
+        .from(missedSearches)
+        .orderBy(desc(missedSearches.times), desc(missedSearches.lastAt), missedSearches.id)
+        .offset(skip)
+        .limit(take),
+    ),
+  dismissMissedSearch: async ({ db }, { params }) =>
+    found(await db.delete(missedSearches).where(eq(missedSearches.id, params.id)).returning()),
+});

@@ -1,0 +1,13 @@
+import { dashboardRoutes } from '@lukoshko/core/staff';
+import { lazy } from 'react';
+import type { Section } from '../../shell/sections';
+
+export const section: Section = {
+  path: 'dashboard',
+  title: 'Сводка',
+  icon: 'star',
+  group: 'Работа',
+  order: 70,
+  access: dashboardRoutes.getDashboard.access,
+  page: lazy(() => import('./DashboardPage')),
+};

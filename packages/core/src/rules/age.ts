@@ -1,4 +1,4 @@
-import { dateParts, HOUR, later, plusMonths, utcDate } from './time';
+import { dateParts, DAY, HOUR, later, plusMonths, utcDate } from './time';
 
 export const MAX_AGE_MONTHS = 18 * 12;
 
@@ -7,6 +7,13 @@ export function ageInMonths(birthDate: string, today: string): number {
   const [year, month] = dateParts(today);
   const months = (year - bornYear) * 12 + month - bornMonth;
   return Math.max(0, plusMonths(birthDate, months) <= today ? months : months - 1);
+}
+
+/** The coming birthday, today's included, and how old the child turns. */
+export function nextBirthday(birthDate: string, today: string): { inDays: number; years: number } {
+  const lived = Math.floor(ageInMonths(birthDate, today) / 12);
+  const years = lived > 0 && plusMonths(birthDate, 12 * lived) === today ? lived : lived + 1;
+  return { years, inDays: (Date.parse(plusMonths(birthDate, 12 * years)) - Date.parse(today)) / DAY };
 }
 
 /** Russia spans UTC+2 to UTC+12; a date is accepted if it is valid anywhere in the country. */

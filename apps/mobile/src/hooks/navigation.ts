@@ -15,6 +15,15 @@ export function goBack(): void {
   else router.replace('/');
 }
 
+/** Closes the screens above the tabs, and shows one of these. */
+export function goToTab(href: string): void {
+  if (router.canDismiss()) router.dismissTo(href);
+  else router.navigate(href);
+}
+
+/** The way on from most empty screens. */
+export const TO_CATALOGUE = { title: 'Открыть каталог', onPress: (): void => goToTab('/catalogue') };
+
 /** How much of the screen's bottom the home bar, and on a tab the tab bar, covers. */
 export function useBottomClearance(): number {
   return useSafeAreaInsets().bottom + (use(BottomTabBarHeightContext) === undefined ? 0 : TAB_BAR_HEIGHT);

@@ -6,16 +6,17 @@ import { palette } from '@/constants/theme';
 /** Refetches a screen's data on coming back to it, and on a pull. It returns the list's refresh control. */
 export function useRefresh(
   refetch: (() => Promise<unknown>) | undefined,
+  stale = true,
 ): ReactElement<RefreshControlProps> | undefined {
   const [pulled, setPulled] = useState(false);
-  const latest = useRef(refetch);
+  const onReturn = useRef(refetch);
   const visited = useRef(false);
   useEffect(() => {
-    latest.current = refetch;
+    onReturn.current = stale ? refetch : undefined;
   });
   useFocusEffect(
     useCallback(() => {
-      if (visited.current) void latest.current?.();
+      if (visited.current) void onReturn.current?.();
       visited.current = true;
     }, []),
   );

@@ -7,6 +7,7 @@ import { forgetPerson } from '@/providers/forget-person';
 import { useApi, useServices } from '@/providers/services';
 import { askToSignIn, useOverlays } from '@/stores/overlays';
 import { useSession } from '@/stores/session';
+import { goToTab } from './navigation';
 
 export type { SentCode };
 
@@ -33,7 +34,7 @@ export function useSignOut(): () => void {
   return () => {
     void connection.signOut();
     void forgetPerson(cache);
-    router.dismissTo('/');
+    goToTab('/');
   };
 }
 

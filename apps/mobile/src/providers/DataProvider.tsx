@@ -2,6 +2,7 @@ import type { Connection } from '@lukoshko/client';
 import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
+import { useOfflineReserve } from '@/hooks/offline-reserve';
 import { askToSignIn } from '@/stores/overlays';
 import { useSession } from '@/stores/session';
 import { restoreStores } from '@/stores/stored';
@@ -22,6 +23,11 @@ async function restore(connection: Connection, cache: QueryClient): Promise<() =
   if (!profileId) await clearPersonalShelves();
   else if (!token) await forgetPerson(cache);
   return openShelves(cache);
+}
+
+function Stocked({ children }: { children: ReactNode }): ReactNode {
+  useOfflineReserve();
+  return children;
 }
 
 /** Holds the splash screen until the first screen can be drawn from the cache. */
@@ -48,5 +54,5 @@ export function DataProvider({ children }: { children: ReactNode }): ReactNode {
     };
   }, [connection, cache]);
 
-  return <QueryClientProvider client={cache}>{ready && children}</QueryClientProvider>;
+  return <QueryClientProvider client={cache}>{ready && <Stocked>{children}</Stocked>}</QueryClientProvider>;
 }

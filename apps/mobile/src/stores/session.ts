@@ -7,7 +7,7 @@ interface Session {
   storeId: string | null;
   recentSearches: string[];
   /** The key of an order whose reply hasn't come, by what was ordered. */
-  unansweredOrders: Record<string, string>;
+  unansweredOrders: Record<string, string | undefined>;
 }
 
 export const useSession = storedState<Session>('session', 'person', {
@@ -20,6 +20,14 @@ export const useSession = storedState<Session>('session', 'person', {
 
 export function useSignedIn(): boolean {
   return useSession((session) => session.profileId !== null);
+}
+
+const KEPT_SEARCHES = 8;
+
+export function rememberSearch(text: string): void {
+  useSession.setState(({ recentSearches }) => ({
+    recentSearches: [...new Set([text, ...recentSearches])].slice(0, KEPT_SEARCHES),
+  }));
 }
 
 /** What happens once on a phone, whoever is signed in. */

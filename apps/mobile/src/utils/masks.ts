@@ -14,6 +14,9 @@ export const phoneMask: Mask = (typed) => layOver('### ###-##-##', digitsOf(type
 
 export const digitsMask: Mask = digitsOf;
 
+/** Whole roubles. A pasted «1 500,00 ₽» must not become 150000. */
+export const roublesMask: Mask = (typed) => digitsOf(typed.replace(/[.,]\d{1,2}\D*$/, '')).slice(0, 7);
+
 /** `ДД.ММ.ГГГГ`. It also takes `5.3.2026` and a pasted `2026-03-05`. */
 export const dateMask: Mask = (typed) => {
   const dayFirst = typed.trim().replace(/^(\d{4})-(\d\d)-(\d\d)$/, '$3.$2.$1');

@@ -1,7 +1,7 @@
 import { byCursor, type ShopApi } from '@lukoshko/client';
 import type { BonusTxn, Card, Page } from '@lukoshko/core';
 import { keys } from '../keys';
-import type { PagedQuery, Query } from '../types';
+import type { Mutation, PagedQuery, Query } from '../types';
 
 export const cardQuery = (api: ShopApi): Query<Card> => ({
   queryKey: keys.card,
@@ -15,4 +15,8 @@ export const statementQuery = (api: ShopApi): PagedQuery<Page<BonusTxn>> => ({
   queryFn: ({ pageParam: cursor }) => api.getCardHistory({ query: { cursor } }),
   ...byCursor,
   meta: { shelf: 'account' },
+});
+
+export const createSpendCode = (api: ShopApi): Mutation<void, { code: string; expiresAt: string }> => ({
+  mutationFn: () => api.createSpendCode(),
 });

@@ -1,5 +1,6 @@
 import type { ShopApi } from '@lukoshko/client';
-import type { Profile } from '@lukoshko/core';
+import type { DeletionPreview, Profile } from '@lukoshko/core';
+import { atOnce } from '../at-once';
 import { keys } from '../keys';
 import type { Mutation, Query } from '../types';
 
@@ -11,8 +12,15 @@ export const meQuery = (api: ShopApi): Query<Profile> => ({
   meta: { shelf: 'account' },
 });
 
-export const updateMe = (api: ShopApi): Mutation<ProfileChange, Profile> => ({
+export const updateMe = (api: ShopApi): Mutation<ProfileChange> => ({
+  ...atOnce(keys.me, (profile: Profile, change: ProfileChange) => ({ ...profile, ...change })),
   mutationFn: (body) => api.updateMe({ body }),
-  onSuccess: (profile, _change, _context, { client }) => client.setQueryData(keys.me, profile),
-  meta: { refreshes: [keys.me, keys.family] },
 });
+
+export const deletionQuery = (api: ShopApi): Query<DeletionPreview> => ({
+  queryKey: [...keys.me, 'deletion'],
+  queryFn: () => api.previewDeletion(),
+  gcTime: 0,
+});
+
+export const deleteMe = (api: ShopApi): Mutation => ({ mutationFn: () => api.deleteMe() });

@@ -6,7 +6,7 @@ import { useSecondsUntil } from '@/hooks/clock';
 import { useRequestCode, useSignIn, type SentCode } from '@/hooks/session';
 import { toast } from '@/stores/overlays';
 import { digitsMask } from '@/utils/masks';
-import { Body, Button, Field } from '../common';
+import { Body, Button, CODE_STYLE, Field } from '../common';
 import { Question } from './Question';
 
 interface Props {
@@ -47,7 +47,7 @@ export function CodeStep({ sent: { phone, resendAt }, onSent, onSignedIn }: Prop
         autoComplete="one-time-code"
         autoFocus
         mask={digitsMask}
-        style={{ fontSize: 24, fontWeight: 'bold', letterSpacing: 8, textAlign: 'center' }}
+        style={CODE_STYLE}
         onChangeText={(code) => code.length === ONE_TIME_CODE_LENGTH && submit()}
       />
       <Button

@@ -1,17 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { nameForm } from '@lukoshko/core';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { useUpdateMe } from '@/hooks/profile';
+import { useNameForm } from '@/hooks/profile';
 import { Body, Button, Field } from '../common';
 import { Question } from './Question';
 
 export function NameStep({ onDone }: { onDone(): void }): ReactNode {
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(nameForm), defaultValues: { name: '' } });
-  const update = useUpdateMe();
-  const submit = handleSubmit((change) => update.mutate(change, { onSuccess: onDone }));
+  const { control, saving, save } = useNameForm('');
   return (
-    <Body footer={<Button title="Дальше" busy={update.isPending} onPress={submit} />}>
+    <Body footer={<Button title="Дальше" busy={saving} onPress={() => save(onDone)} />}>
       <Question
         icon="card"
         title="Как вас зовут?"
@@ -24,7 +19,7 @@ export function NameStep({ onDone }: { onDone(): void }): ReactNode {
         autoComplete="given-name"
         autoCapitalize="words"
         autoFocus
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => save(onDone)}
       />
     </Body>
   );

@@ -2,13 +2,13 @@ import { SEXES } from '@lukoshko/core';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import type { ChildControl } from '@/hooks/child-form';
+import type { ChildForm } from '@/hooks/child-form';
 import { dateMask } from '@/utils/masks';
 import { Chip, ChipWrap, Field } from '../common';
 
 const SEX_TITLES = { m: 'Мальчик', f: 'Девочка', unset: 'Не указывать' };
 
-export function ChildFields({ control }: { control: ChildControl }): ReactNode {
+export function ChildFields({ control }: Pick<ChildForm, 'control'>): ReactNode {
   const sex = useController({ control, name: 'sex' }).field;
   return (
     <View className="gap-1">

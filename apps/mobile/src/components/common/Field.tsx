@@ -28,6 +28,8 @@ export const INPUT_STYLE = {
   outlineStyle: 'solid',
 } as const;
 
+export const CODE_STYLE = { fontSize: 24, fontWeight: 'bold', letterSpacing: 8, textAlign: 'center' } as const;
+
 /** A form's text field: the label above, and a line reserved for the error below. */
 export function Field<Values extends FieldValues, Parsed>({
   control,

@@ -42,7 +42,7 @@ export function TabTitle({
         </Txt>
         {caption ? <Txt kind="caption">{caption}</Txt> : null}
       </View>
-      {children}
+      <View className="flex-row">{children}</View>
     </View>
   );
 }

@@ -56,7 +56,7 @@ export function PagedList<Item extends { id: string }>({
       maintainVisibleContentPosition={{ disabled: true }}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      refreshControl={useRefresh(query.refetch)}
+      refreshControl={useRefresh(query.refetch, query.isStale)}
       contentContainerStyle={{ padding: GUTTER - HALF_GAP, paddingBottom: GUTTER + useBottomClearance() }}
     />
   );

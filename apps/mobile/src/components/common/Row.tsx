@@ -15,11 +15,13 @@ interface Content {
   /** Takes the glyph's place. */
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Pills or a note under the caption. */
+  below?: ReactNode;
 }
 
 const LINE = 'flex-row items-center gap-3 py-2.5';
 
-function RowContent({ title, caption, captionLines, glyph, tone, leading, trailing }: Content): ReactNode {
+function RowContent({ title, caption, captionLines, glyph, tone, leading, trailing, below }: Content): ReactNode {
   return (
     <>
       {glyph ? <GlyphCircle name={glyph} tone={tone} /> : leading}
@@ -30,6 +32,7 @@ function RowContent({ title, caption, captionLines, glyph, tone, leading, traili
             {caption}
           </Txt>
         ) : null}
+        {below ? <View className="flex-row flex-wrap gap-1 pt-1">{below}</View> : null}
       </View>
       {trailing}
     </>

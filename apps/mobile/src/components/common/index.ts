@@ -1,4 +1,6 @@
 export * from './Art';
+export * from './Banner';
+export * from './BigCode';
 export * from './Button';
 export * from './Chip';
 export * from './CountBadge';
@@ -18,6 +20,7 @@ export * from './Row';
 export * from './Screen';
 export * from './Section';
 export * from './Sheet';
+export * from './ShortList';
 export * from './Skeleton';
 export * from './Stepper';
 export * from './Tap';

@@ -1,0 +1,72 @@
+import { AGE_BANDS, attrFilter, formatGoods, type AgeBandId, type ProductFilter } from '@lukoshko/core';
+import type { ReactNode } from 'react';
+import { useCounts } from '@/hooks/catalogue';
+import { Button, SwitchRow } from '../common';
+import { FacetChips } from './FacetChips';
+import { PriceRange } from './PriceRange';
+
+export interface Refinements {
+  priceMin?: number;
+  priceMax?: number;
+  inStock?: true;
+  ageBand?: AgeBandId[];
+  brand?: string[];
+  /** Such as `Размер:80`. */
+  attr?: string[];
+}
+
+export function countRefinements(refinements: Refinements): number {
+  return Object.values(refinements)
+    .flat()
+    .filter((value) => value !== undefined).length;
+}
+
+interface Props {
+  scope: ProductFilter;
+  chosen: Refinements;
+  onChange(chosen: Refinements): void;
+  onDone(): void;
+}
+
+export function Filters({ scope, chosen, onChange, onDone }: Props): ReactNode {
+  const { facets, total } = useCounts({ ...scope, ...chosen }) ?? {};
+  const change = (part: Refinements): void => onChange({ ...chosen, ...part });
+  const ages = AGE_BANDS.map(({ id, title }) => ({
+    value: id,
+    title,
+    count: facets?.ageBands.find(({ value }) => value === id)?.count ?? 0,
+  }));
+  const reset = (): void => {
+    onChange({});
+    onDone();
+  };
+  return (
+    <>
+      <SwitchRow
+        title="Только в наличии"
+        caption={facets && formatGoods(facets.inStock)}
+        on={chosen.inStock ?? false}
+        onChange={(on) => change({ inStock: on || undefined })}
+      />
+      <PriceRange bounds={facets?.price} chosen={chosen} onChange={change} />
+      <FacetChips title="Возраст" options={ages} chosen={chosen.ageBand} onChange={(ageBand) => change({ ageBand })} />
+      {facets?.attributes.map(({ name, values }) => (
+        <FacetChips
+          key={name}
+          title={name}
+          options={values.map(({ value, count }) => ({ value: attrFilter(name, value), title: value, count }))}
+          chosen={chosen.attr}
+          onChange={(attr) => change({ attr })}
+        />
+      ))}
+      <FacetChips
+        title="Бренд"
+        options={facets?.brands ?? []}
+        chosen={chosen.brand}
+        onChange={(brand) => change({ brand })}
+      />
+      <Button title={total ? `Показать ${formatGoods(total)}` : 'Готово'} onPress={onDone} />
+      {countRefinements(chosen) > 0 && <Button small look="link" title="Сбросить всё" onPress={reset} />}
+    </>
+  );
+}

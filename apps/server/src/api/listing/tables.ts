@@ -1,10 +1,8 @@
 import type { Attributes, Tile } from '@lukoshko/core';
 import { sql } from 'drizzle-orm';
-import { bigint, boolean, customType, doublePrecision, index, integer, json, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, integer, json, pgTable, uuid } from 'drizzle-orm/pg-core';
 import { moment } from '../../db/columns';
 import { products } from '../catalogue/tables';
-
-const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' }); // OLD
 
 const thisTransaction = sql`pg_current_xact_id()::text::bigint`;
 /** The transaction that last wrote the row, by which each process's mirror finds what is new to it. */
@@ -24,12 +22,6 @@ export const listing = pgTable(
       .references(() => products.id, { onDelete: 'cascade' }),
     categoryId: uuid(),
     onSale: boolean().notNull(),
-    inStock: boolean(), // OLD
-    price: integer(), // OLD
-    ageFrom: integer(), // OLD
-    ageTo: integer(), // OLD
-    rating: doublePrecision(), // OLD
-    words: tsvector(), // OLD
     tile: json().$type<Tile>().notNull(),
     variants: json().$type<ListedVariant[]>().notNull().default([]),
     /** When a deal next changes this product's price. */

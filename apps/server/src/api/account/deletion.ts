@@ -5,6 +5,7 @@ import type { Shop } from '../../shop';
 import { endSessionsOf } from '../auth/sessions';
 import { closeCard } from '../card/closing';
 import { lockCard } from '../card/ledger';
+import { eraseChatsOf } from '../chat/erase';
 import { passOwnership } from '../family/leaving';
 import { lockFamilyOf, type Household } from '../family/queries';
 import { families } from '../family/tables';
@@ -39,8 +40,9 @@ export function eraseAccount(shop: Shop, profileId: string): Promise<void> {
     const { member, family } = await lockFamilyOf(shop, tx, profileId);
     await cancelEarlyOrders(shop, tx, profileId);
     await anonymise(shop, tx, member);
+    await eraseChatsOf(shop, tx, profileId);
     await endSessionsOf(tx, { profileId });
-    // Her children, addresses, chats, lists and notices go with the profile.
+    // Her children, addresses, lists and notices go with the profile.
     await tx.delete(profiles).where(eq(profiles.id, profileId));
 
     const heir = heirOf(family, profileId);

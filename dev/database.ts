@@ -1,14 +1,12 @@
+import { localDatabaseUrl } from '@lukoshko/server/db/local-url';
 import { config } from 'dotenv';
 import { randomBytes } from 'node:crypto';
-import { userInfo } from 'node:os';
 import pg from 'pg';
 
 /** DATABASE_URL, or the dev database on the local server as the current user. */
 export function devDatabaseUrl(): string {
   config({ quiet: true });
-  return (
-    process.env.DATABASE_URL || `postgres://${encodeURIComponent(userInfo().username)}@127.0.0.1:5432/lukoshko_dev`
-  );
+  return process.env.DATABASE_URL || localDatabaseUrl();
 }
 
 function withDatabase(url: string, name: string): string {

@@ -3,6 +3,7 @@ import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
 import { identify, type Caller } from '../api/auth/callers';
 import type { Shop } from '../shop';
+import { keyFrom1c, sendFailureTo1c } from './dialect-1c';
 import type { Endpoint } from './domain';
 
 declare module 'fastify' {
@@ -34,7 +35,8 @@ export function mount(shop: Shop, http: FastifyInstance, endpoint: Endpoint): vo
   const { route } = endpoint;
 
   async function checkAccess(request: FastifyRequest): Promise<void> {
-    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    const bearer = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    const token = bearer ?? (route.dialect && keyFrom1c(request));
     if (!token && mayCall(route.access, 'guest')) return;
     const caller = token ? await identify(shop, token) : null;
     if (!caller) throw new Refusal('unauthorized');
@@ -48,6 +50,7 @@ export function mount(shop: Shop, http: FastifyInstance, endpoint: Endpoint): vo
     schema: schemaOf(endpoint),
     // Runs before the body is read or anything is validated.
     onRequest: takesToken(route.access) ? [checkAccess] : [],
+    errorHandler: route.dialect && sendFailureTo1c,
     async handler(request, reply) {
       const { params, query, headers, body, caller } = request;
       const result = await endpoint.handle(shop, { params, query, headers, body, caller, request, reply });

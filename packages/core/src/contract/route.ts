@@ -17,6 +17,8 @@ export interface Route {
   response?: z.ZodType;
   /** The media type of an answer that isn't JSON. */
   download?: string;
+  /** 1C sends its key as a Basic password or a cookie, and reads a refusal as lines of plain text. */
+  dialect?: '1c';
 }
 
 export type Routes = Record<string, Route>;

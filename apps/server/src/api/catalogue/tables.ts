@@ -16,6 +16,9 @@ import {
 } from 'drizzle-orm/pg-core';
 import { sequence, uuidKey } from '../../db/columns';
 
+/** By a warehouse's external id: what the last file counted there, and the location whose stock includes it. */
+export type WarehouseUnits = Record<string, { qty: number; location: string }>;
+
 /** What ties a record to imports. */
 const imported = {
   externalId: text(),
@@ -53,6 +56,8 @@ export const products = pgTable(
     ageMinMonths: integer(),
     ageMaxMonths: integer(),
     photos: text().array().notNull().default([]),
+    /** The SKU that 1C gives the whole product, for variants that arrive later with none of their own. */
+    importedSku: text().notNull().default(''),
     ratingAvg: doublePrecision().notNull().default(0),
     ratingCount: integer().notNull().default(0),
     hidden: boolean().notNull().default(false),
@@ -80,6 +85,9 @@ export const variants = pgTable(
     price: integer(),
     oldPrice: integer(),
     hidden: boolean().notNull().default(false),
+    /** Hidden because a file left it out. It comes back when a file lists it again. */
+    absent: boolean().notNull().default(false),
+    warehouseUnits: jsonb().$type<WarehouseUnits>().notNull().default({}),
   },
   (t) => [uniqueIndex().on(t.externalId), index().on(t.productId), check('price_positive', sql`price > 0`)],
 );

@@ -10,6 +10,8 @@ export interface Column<Row> {
   title: string;
   cell(row: Row): ReactNode;
   align?: 'right';
+  /** Keeps a date or a sum on one line. */
+  nowrap?: boolean;
 }
 
 interface TableProps<Row> {
@@ -38,8 +40,8 @@ export function RowsTable<Row extends { id: string }>({
         <Table.Tbody>
           {rows.map((row) => (
             <Table.Tr key={row.id} onClick={() => onOpen?.(row)} style={onOpen && { cursor: 'pointer' }}>
-              {columns.map(({ title, cell, align }, index) => (
-                <Table.Td key={title} ta={align}>
+              {columns.map(({ title, cell, align, nowrap }, index) => (
+                <Table.Td key={title} ta={align} style={{ whiteSpace: nowrap ? 'nowrap' : undefined }}>
                   {onOpen && index === 0 ? (
                     <Anchor component="button" size="sm" fw={500} ta="left">
                       {cell(row)}
@@ -62,21 +64,31 @@ interface Props<Row> extends TableProps<Row> {
   queryKey: QueryKey;
   load(cursor: string | undefined): Promise<Page<Row>>;
   empty: { icon: IconName; text: string };
+  /** Drawn over the table, from the rows loaded so far. */
+  above?(rows: Row[]): ReactNode;
 }
 
-export function PagedTable<Row extends { id: string }>({ queryKey, load, empty, ...table }: Props<Row>): ReactNode {
+export function PagedTable<Row extends { id: string }>({
+  queryKey,
+  load,
+  empty,
+  above,
+  ...table
+}: Props<Row>): ReactNode {
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => load(pageParam),
     ...byCursor,
     placeholderData: keepPreviousData,
   });
+  const rows = query.data?.pages.flatMap((page) => page.items) ?? [];
   return (
     <Loaded query={query}>
-      {({ pages }) =>
-        pages[0]?.items.length ? (
+      {() =>
+        rows.length > 0 ? (
           <Stack gap="xs">
-            <RowsTable rows={pages.flatMap((page) => page.items)} {...table} />
+            {above?.(rows)}
+            <RowsTable rows={rows} {...table} />
             {query.hasNextPage && (
               <Button variant="subtle" loading={query.isFetchingNextPage} onClick={() => query.fetchNextPage()}>
                 Показать ещё

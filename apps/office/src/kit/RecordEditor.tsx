@@ -1,14 +1,14 @@
 import type { IconName, Page } from '@lukoshko/core';
-import { Button, Drawer, Group, Stack } from '@mantine/core';
-import { IconPlus } from '@tabler/icons-react';
+import { Group, Stack } from '@mantine/core';
 import { useMutation, type QueryKey } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
-import { Confirm, ConfirmButton } from './Confirm';
-import { Form } from './Form';
+import { AddButton } from './AddButton';
+import { ConfirmButton } from './Confirm';
+import { FormDrawer } from './FormDrawer';
 import { PagedTable, type Column } from './PagedTable';
-import { SearchBox } from './SearchBox';
+import { NOTHING_FOUND, SearchBox } from './SearchBox';
 
 interface Props<Row, Values extends FieldValues> {
   /** Must hold every filter that `list` uses, other than the search text. */
@@ -17,6 +17,7 @@ interface Props<Row, Values extends FieldValues> {
   /** The form's titles, such as «Новый магазин» and «Магазин». */
   titles: { add: string; edit: string };
   columns: Column<NoInfer<Row>>[];
+  searchLabel?: string;
   filters?: ReactNode;
   list(input: { query: { q: string; cursor?: string } }): Promise<Page<Row>>;
   schema: z.ZodType<unknown, Values>;
@@ -24,7 +25,8 @@ interface Props<Row, Values extends FieldValues> {
   /** The form's values for a row, when they aren't the row itself. */
   load?(row: NoInfer<Row>): Promise<DefaultValues<NoInfer<Values>>>;
   create(input: { body: NoInfer<Values> }): Promise<unknown>;
-  update(input: { params: { id: string }; body: NoInfer<Values> }): Promise<unknown>;
+  /** `opened` is what the form held at first, for a route that takes only changes. */
+  update(input: { params: { id: string }; body: NoInfer<Values> }, opened: NoInfer<Values>): Promise<unknown>;
   remove?(input: { params: { id: string } }): Promise<unknown>;
   width?: number;
   /** The form's fields. */
@@ -35,93 +37,54 @@ interface Props<Row, Values extends FieldValues> {
 export function RecordEditor<Row extends { id: string }, Values extends FieldValues>(
   props: Props<Row, Values>,
 ): ReactNode {
-  const {
-    queryKey,
-    icon,
-    titles,
-    columns,
-    filters,
-    list,
-    schema,
-    blank,
-    load,
-    create,
-    update,
-    remove,
-    width = 520,
-    children,
-  } = props;
+  const { icon, titles, list, load, create, update, remove } = props;
   const [q, setQ] = useState('');
   const [editing, setEditing] = useState<{ id?: string; values: DefaultValues<Values> }>();
-  const [dirty, setDirty] = useState(false);
-  const [leaving, setLeaving] = useState(false);
   const opening = useMutation({
     mutationFn: async (row: Row) => ({ id: row.id, values: ((await load?.(row)) ?? row) as DefaultValues<Values> }),
-    onSuccess: (opened) => setEditing(opened),
+    // A slow answer must not replace a form that was opened meanwhile.
+    onSuccess: (opened) => setEditing((current) => current ?? opened),
   });
-  const close = (): void => {
-    setEditing(undefined);
-    setLeaving(false);
-  };
+  const close = (): void => setEditing(undefined);
   const id = editing?.id;
 
   return (
     <Stack gap="sm">
       <Group gap="sm">
-        <SearchBox onSearch={setQ} />
-        {filters}
-        <Button ml="auto" leftSection={<IconPlus size={16} />} onClick={() => setEditing({ values: blank })}>
-          {titles.add}
-        </Button>
+        <SearchBox label={props.searchLabel} onSearch={setQ} />
+        {props.filters}
+        <AddButton onClick={() => setEditing({ values: props.blank })}>{titles.add}</AddButton>
       </Group>
       <PagedTable
-        queryKey={[...queryKey, q]}
+        queryKey={[...props.queryKey, q]}
         load={(cursor) => list({ query: { q, cursor } })}
-        columns={columns}
+        columns={props.columns}
         onOpen={(row) => opening.mutate(row)}
-        empty={
-          q
-            ? { icon: 'search', text: 'Ничего не нашлось' }
-            : { icon, text: `Здесь пока пусто. Нажмите «${titles.add}»` }
-        }
+        empty={q ? NOTHING_FOUND : { icon, text: `Здесь пока пусто. Нажмите «${titles.add}»` }}
       />
       {editing && (
-        <Drawer
-          opened
-          size={width}
+        <FormDrawer
           title={id ? titles.edit : titles.add}
-          closeOnEscape={!leaving}
-          onClose={dirty ? () => setLeaving(true) : close}
+          width={props.width}
+          onClose={close}
+          schema={props.schema}
+          initial={editing.values}
+          done="Сохранено"
+          submit={(body) => (id ? update({ params: { id }, body }, editing.values as Values) : create({ body }))}
+          aside={
+            id &&
+            remove && (
+              <ConfirmButton
+                action="Удалить"
+                question="Вернуть удалённое будет нельзя."
+                done="Удалено"
+                run={() => remove({ params: { id } }).then(close)}
+              />
+            )
+          }
         >
-          <Form
-            schema={schema}
-            initial={editing.values}
-            done="Сохранено"
-            onDirty={setDirty}
-            submit={(body) => (id ? update({ params: { id }, body }) : create({ body })).then(close)}
-            aside={
-              id &&
-              remove && (
-                <ConfirmButton
-                  action="Удалить"
-                  question="Вернуть удалённое будет нельзя."
-                  done="Удалено"
-                  run={() => remove({ params: { id } }).then(close)}
-                />
-              )
-            }
-          >
-            {children}
-          </Form>
-        </Drawer>
-      )}
-      {leaving && (
-        <Confirm
-          action="Закрыть без сохранения"
-          question="Изменения не сохранены и пропадут."
-          onYes={close}
-          onNo={() => setLeaving(false)}
-        />
+          {props.children}
+        </FormDrawer>
       )}
     </Stack>
   );

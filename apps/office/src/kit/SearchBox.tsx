@@ -3,6 +3,8 @@ import { useDebouncedCallback } from '@mantine/hooks';
 import { IconSearch } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
 
+export const NOTHING_FOUND = { icon: 'search', text: 'Ничего не нашлось' } as const;
+
 export function SearchBox({ label = 'Поиск', onSearch }: { label?: string; onSearch(text: string): void }): ReactNode {
   const search = useDebouncedCallback(onSearch, 250);
   return (

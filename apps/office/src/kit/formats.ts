@@ -8,3 +8,7 @@ export function formatMoment(moment: string): string {
 export function formatDate(date: string): string {
   return date.split('-').reverse().join('.');
 }
+
+export function isPast(moment: string): boolean {
+  return new Date(moment) <= new Date();
+}

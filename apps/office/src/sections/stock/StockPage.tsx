@@ -61,7 +61,7 @@ export default function StockPage(): ReactNode {
         queryKey={['stock', location, q]}
         load={(cursor) => api.findStock({ params: { location }, query: { q, cursor } })}
         columns={COLUMNS}
-        onOpen={setCounting}
+        onOpen={(row) => setCounting(row)}
         empty={q ? NOTHING_FOUND : { icon: 'parcel', text: 'Остатки появятся, когда в каталоге будут товары' }}
       />
       {counting && (

@@ -17,10 +17,16 @@ const subject = sql<string | null>`coalesce(
   (select title from api_keys where id = subject_id),
   (select title from stores where id = subject_id),
   (select 'Карта ' || number from cards where id = subject_id),
+  (select 'Чек № ' || number from receipts where id = subject_id),
+  (select 'Подарочная карта …' || right(code, 4) from gift_cards where id = subject_id),
+  (select p.title from reviews r join products p on p.id = r.product_id where r.id = subject_id),
+  (select 'Семья с картой ' || c.number from profiles p join families f on f.id = p.family_id join cards c on c.id = f.card_id
+   where p.id = coalesce((select created_by from children where id = subject_id), subject_id)),
   details ->> 'title')`;
 
 const store = sql<string | null>`(
-  select title from stores where id::text = coalesce(details ->> 'storeId', details ->> 'location'))`;
+  select title from stores where id::text = coalesce(
+    details ->> 'storeId', details ->> 'location', (select store_id::text from receipts where id = subject_id)))`;
 
 export function readAuditLog(
   db: Db,

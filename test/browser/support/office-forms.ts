@@ -1,0 +1,27 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+import { button } from './pages';
+
+export const field = (page, label) => page.getByLabel(label, { exact: true }).and(page.locator('input, textarea'));
+export const row = (page, text) => page.getByRole('row').filter({ hasText: text });
+
+export async function fill(page, values) {
+  for (const [label, value] of Object.entries(values)) await field(page, label).fill(value);
+}
+
+export async function choose(page, label, option) {
+  await field(page, label).click();
+  await page.getByRole('option', { name: option, exact: true }).click();
+}
+
+/** Sends the open form, and waits for it to close. */
+export async function save(page, action = 'Сохранить') {
+  await button(page, action).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+export async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  expect(serious.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`))).toEqual([]);
+}

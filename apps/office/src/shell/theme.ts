@@ -32,6 +32,9 @@ export const theme = createTheme({
   respectReducedMotion: true,
   variantColorResolver,
   components: {
+    // With no variant named, Mantine takes a button's label from the resolver above, but not its fill.
+    Button: { defaultProps: { variant: 'filled' } },
+    ActionIcon: { defaultProps: { variant: 'filled' } },
     Paper: { defaultProps: { withBorder: true, radius: 'lg' } },
     Badge: { defaultProps: { variant: 'light', tt: 'none', miw: 'max-content', fz: 'xs' } },
     CloseButton: { defaultProps: { 'aria-label': 'Закрыть' } },

@@ -9,7 +9,7 @@ import { drawPicture } from './pictures';
 import { variantsOf, type DemoVariant } from './variants';
 
 // prettier-ignore
-const STORES = [
+export const STORES = [
   { title: 'Лукошко на Баумана', city: 'Казань', address: 'ул. Баумана, 44', hours: 'Ежедневно 10:00–21:00', lat: 55.7903, lng: 49.1146 },
   { title: 'Лукошко на Ямашева', city: 'Казань', address: 'пр-т Ямашева, 71', hours: 'Ежедневно 10:00–22:00', lat: 55.8268, lng: 49.1421 },
   { title: 'Лукошко в Сокольниках', city: 'Москва', address: 'ул. Русаковская, 22', hours: 'Ежедневно 09:00–22:00', lat: 55.7876, lng: 37.6772 },

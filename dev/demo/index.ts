@@ -1,10 +1,10 @@
-import { refreshListing } from '@lukoshko/server/api/listing/refresh';
-import { rows, transaction, type Db } from '@lukoshko/server/db/database';
+import { rows, type Database, type Db } from '@lukoshko/server/db/database';
 import { sql } from 'drizzle-orm';
 import type { DevServer } from '../server/create';
 import { recall, remember } from '../server/memory';
 import { loadCatalogue } from './catalogue';
 import { loadContent } from './content';
+import { loadHistory } from './history';
 import { loadPromotions } from './promotions';
 
 async function isInUse(db: Db): Promise<boolean> {
@@ -15,7 +15,7 @@ async function isInUse(db: Db): Promise<boolean> {
 }
 
 /** Empties a database whose load was interrupted. It was empty before the load, and has not been served since. */
-export async function clearUnfinishedDemo(db: Db): Promise<void> {
+async function clearUnfinished(db: Db): Promise<void> {
   if ((await recall(db)).demo !== 'loading') return;
   if ((await rows(db, sql`select from products where external_id is not null limit 1`)).length > 0)
     throw new Error(
@@ -29,17 +29,34 @@ export async function clearUnfinishedDemo(db: Db): Promise<void> {
   await db.execute(sql`truncate dev.memory, pgboss.job, ${sql.join(names, sql`, `)} restart identity`);
 }
 
-/** Fills an empty database with the demo shop, and leaves any other alone. */
-export async function loadDemo(server: DevServer): Promise<void> {
-  const { shop } = server;
-  await clearUnfinishedDemo(shop.db);
-  if (await isInUse(shop.db)) return;
+/** Servers that start together take turns, so that none mistakes a load under way for an interrupted one. */
+async function inTurn(db: Database, act: () => Promise<void>): Promise<void> {
+  const client = await db.$client.connect();
+  try {
+    await client.query("select pg_advisory_lock(hashtext('dev.demo'))");
+    await act();
+  } finally {
+    client.release(true);
+  }
+}
 
-  await remember(shop.db, 'demo', 'loading');
-  const [catalogue] = await Promise.all([loadCatalogue(shop), loadContent(shop)]);
-  await loadPromotions(shop, catalogue.goods);
-  const productIds = catalogue.goods.map(({ id }) => id);
-  await transaction(shop.db, (tx) => refreshListing(tx, productIds, shop.clock.now()));
-  await shop.db.execute(sql`analyze`);
-  await remember(shop.db, 'demo', 'loaded');
+export function clearUnfinishedDemo(db: Database): Promise<void> {
+  return inTurn(db, () => clearUnfinished(db));
+}
+
+/** Fills an empty database with the demo shop, and leaves any other alone. */
+export function loadDemo(server: DevServer, onStart?: () => void): Promise<void> {
+  const { shop } = server;
+  return inTurn(shop.db, async () => {
+    await clearUnfinished(shop.db);
+    if (await isInUse(shop.db)) return;
+
+    onStart?.();
+    await remember(shop.db, 'demo', 'loading');
+    const catalogue = await loadCatalogue(shop);
+    await loadContent(shop);
+    await loadPromotions(shop, catalogue.goods);
+    await loadHistory(server, catalogue);
+    await remember(shop.db, 'demo', 'loaded');
+  });
 }

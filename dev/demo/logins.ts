@@ -2,9 +2,9 @@ import type { StaffRole } from '@lukoshko/core';
 
 /** The demo's shoppers. Sign-in codes are random: read them on the dev page. */
 export const SHOPPER_LOGINS = {
-  mother: { name: 'Анна', phone: '+79000000001', about: 'owns the family card; two children, orders, chats' },
-  father: { name: 'Сергей', phone: '+79000000002', about: 'the father, on the same card' },
-  grandmother: { name: 'Бабушка Нина', phone: '+79000000003', about: 'the grandmother, on the same card' },
+  mother: { name: 'Анна', phone: '+79000000001', about: 'Мама Маши и Тёмы, владелица карты' },
+  father: { name: 'Сергей', phone: '+79000000002', about: 'Папа, на той же карте' },
+  grandmother: { name: 'Бабушка Нина', phone: '+79000000003', about: 'На той же карте' },
 };
 
 /** Each signs in to the office as `testEmail(role)`. */

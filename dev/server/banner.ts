@@ -1,25 +1,22 @@
 import { STAFF_ROLES } from '@lukoshko/core';
 import { SHOPPER_LOGINS } from '../demo/logins';
 import { testEmail } from './staff';
+import type { Started } from './start';
 
-const row = (label: string, value: string): string => `  ${label.padEnd(14)}${value}`;
+const row = ([label, value]: [string, string]): string => `  ${label.padEnd(13)}${value}`;
 
 /** Prints where things are and, if the demo shop is there, who can sign in. */
-export function printBanner(addresses: Record<string, string>, hasDemo: boolean): void {
+export function printBanner({ url, hasDemo, onNetwork }: Started, addresses: Record<string, string> = {}): void {
+  const places = Object.entries({ ...addresses, 'Dev page': `${url}/dev (SMS, mail, the clock)`, API: url });
   const logins = [
     'Test logins (codes are random: read them on the dev page)',
-    ...Object.values(SHOPPER_LOGINS).map(({ phone, name, about }) => row(phone, `${name}: ${about}`)),
-    row('Office', STAFF_ROLES.map(testEmail).join(', ')),
+    ...Object.entries(SHOPPER_LOGINS).map(([who, { phone, name }]) => row([phone, ` ${name}, the ${who}`])),
+    ...STAFF_ROLES.map((role) => `  ${testEmail(role)}`),
   ];
-  const lines = [
-    '',
-    'Lukoshko is running',
-    ...Object.entries(addresses).map(([label, address]) => row(label, address)),
-    '',
-    ...(hasDemo
-      ? logins
-      : ['This database has no demo shop. Sign in with any phone, and read the code on the dev page.']),
-    '',
+  const paragraphs = [
+    ['Lukoshko is running', ...places.map(row)],
+    hasDemo ? logins : ['This database has no demo shop. Sign in with any phone, and read the code on the dev page.'],
   ];
-  console.log(lines.join('\n'));
+  if (onNetwork) paragraphs.push(['Anyone on this network can read the codes and sign in as anyone.']);
+  console.log(`\n${paragraphs.map((lines) => lines.join('\n')).join('\n\n')}\n`);
 }

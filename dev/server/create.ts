@@ -2,6 +2,7 @@ import { folderFiles } from '@lukoshko/server/adapters/folder-files';
 import { createServer, type Server } from '@lukoshko/server/server';
 import type { Settings } from '@lukoshko/server/settings';
 import type { Shop } from '@lukoshko/server/shop';
+import { addDevPage } from './page';
 import { addDevRoutes } from './routes';
 import { createOutbox, movableClock, type MovableClock, type Outbox } from './stand-ins';
 
@@ -31,5 +32,6 @@ export async function createDevServer(settings: Settings, log?: Shop['log']): Pr
     log,
   );
   addDevRoutes(server, outbox, clock);
+  addDevPage(server, outbox);
   return { ...server, outbox, clock };
 }

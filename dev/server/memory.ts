@@ -8,8 +8,11 @@ interface Memory {
 }
 
 async function prepare(db: Db): Promise<void> {
+  // The lock is for several servers that start on one database.
   await db.execute(
-    sql`create schema if not exists dev; create table if not exists dev.memory (key text primary key, value jsonb)`,
+    sql`select pg_advisory_xact_lock(hashtext('dev.memory'));
+        create schema if not exists dev;
+        create table if not exists dev.memory (key text primary key, value jsonb)`,
   );
 }
 

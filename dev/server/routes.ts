@@ -2,6 +2,7 @@ import { HOUR, phone, STAFF_ROLES } from '@lukoshko/core';
 import { openSession } from '@lukoshko/server/api/auth/sessions';
 import type { Server } from '@lukoshko/server/server';
 import { z } from 'zod';
+import { remember } from './memory';
 import { testEmployee } from './staff';
 import type { MovableClock, Outbox } from './stand-ins';
 
@@ -15,6 +16,7 @@ export function addDevRoutes({ http, shop }: Server, outbox: Outbox, clock: Mova
 
   http.post('/dev/clock', async (request) => {
     clock.advance(z.object({ advanceHours: z.number().min(0).max(200_000) }).parse(request.body).advanceHours * HOUR);
+    await remember(shop.db, 'clockOffset', clock.offset());
     await shop.jobs.runChores(shop);
     await shop.jobs.drain(shop);
     return { now: clock.now() };

@@ -28,8 +28,6 @@ export interface MovableClock {
   advance(milliseconds: number): void;
   /** How far it is ahead of the real time, in milliseconds. */
   offset(): number;
-  /** Set by an entry that keeps the offset between runs. */
-  save?(): Promise<void>;
 }
 
 export function movableClock(offset = 0): MovableClock {

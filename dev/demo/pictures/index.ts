@@ -10,7 +10,7 @@ import { box, DARK, inset, LIGHT, MAIN, MOTIF } from './pen';
 import { SMALL_GOODS } from './small-goods';
 import { WEAR } from './wear';
 
-const SIDE = 720;
+const SIDE = 640;
 const OBJECT_SHARE = 0.62;
 const DRAWINGS: Record<string, string[]> = { ...WEAR, ...GEAR, ...SMALL_GOODS };
 

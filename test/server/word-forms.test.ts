@@ -1,19 +1,11 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { NO_WORD_FORMS, parseParadigms, referenceParadigms, scoreWordForms } from '../../bench/word-forms';
-import { addProduct } from '../support/goods';
 import { openShop } from '../support/shop';
 
-/** A form that is found only as a corrected typo counts as missed. */
 async function score(paradigms) {
   const shop = await openShop();
   onTestFinished(() => shop.close());
-  return scoreWordForms(paradigms, {
-    add: (title) => addProduct(shop, { title }),
-    async firstFound(q) {
-      const { items, searchedInstead } = await shop.guest.listProducts({ query: { q, limit: 1 } });
-      return searchedInstead ? undefined : items[0]?.title;
-    },
-  });
+  return scoreWordForms(paradigms, shop.db, shop.guest);
 }
 
 test('every kind of declension finds its noun, with е or ё', async () => {

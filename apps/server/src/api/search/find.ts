@@ -42,7 +42,7 @@ async function lookUp(
   return found ?? { byWords: [], bySku: [] };
 }
 
-async function match(db: Db, mirror: Mirror, text: string): Promise<Matches> {
+export async function findAsTyped(db: Db, mirror: Mirror, text: string): Promise<Matches> {
   const { goods, tree, synonyms } = mirror;
   const readings = readingsOf(text, synonyms);
   if (readings.length === 0) return { goods: [] };
@@ -72,7 +72,7 @@ async function match(db: Db, mirror: Mirror, text: string): Promise<Matches> {
 
 /** The goods on sale that match a text or, when none does, its likeliest correction. */
 export async function findGoods(db: Db, mirror: Mirror, text: string): Promise<Matches> {
-  const asTyped = await match(db, mirror, text);
+  const asTyped = await findAsTyped(db, mirror, text);
   if (asTyped.goods.length > 0) return asTyped;
   const vocabulary = mirror.goods.vocabulary();
   const isKnown = (word: string): boolean => {
@@ -83,7 +83,7 @@ export async function findGoods(db: Db, mirror: Mirror, text: string): Promise<M
     );
   };
   for (const searchedInstead of correctionsOf(text, vocabulary, isKnown)) {
-    const corrected = await match(db, mirror, searchedInstead);
+    const corrected = await findAsTyped(db, mirror, searchedInstead);
     if (corrected.goods.length > 0) return { ...corrected, searchedInstead };
   }
   return asTyped;

@@ -37,6 +37,7 @@ function endingsIn(goods: Good[], completions: TitleWord[], { byId }: Vocabulary
   const endings: [string, number][] = [];
   for (const { tokens } of goods) {
     const place = tokens.findIndex((token) => ids.has(wordIdOf(token)));
+    if (place < 0) continue;
     const [token = 0, next = 0] = tokens.slice(place);
     const [word = '', following = ''] = [token, next].map((each) => byId[wordIdOf(each)]?.shown);
     endings.push([word, 2 + roleOf(token)]);
@@ -53,15 +54,13 @@ function complete(vocabulary: Vocabulary, text: string): Completed | undefined {
   const terms = wordsOf(lead).map((word) => vocabulary.formsOf(word));
   if (last.length < (terms.length > 0 ? 1 : 2)) return undefined;
   const every = [...new Set([...vocabulary.formsOf(last), ...vocabulary.completionsOf(last)])];
-  const completions =
-    terms.length > 0
-      ? every.filter((word) => !terms.some((forms) => forms.includes(word)))
-      : every.slice(0, MAX_COMPLETIONS);
+  const completions = terms.length > 0 ? every : every.slice(0, MAX_COMPLETIONS);
   const relevanceOf = titleScorer(vocabulary, [...terms, completions]);
   const goods = vocabulary.goodsWithAny(terms[0] ?? completions).filter((good) => relevanceOf(good) >= WHOLLY_IN_TITLE);
   if (goods.length === 0) return undefined;
+  const unused = completions.filter((word) => !terms.some((forms) => forms.includes(word)));
   const repeatsLead = (ending: string): boolean => ending.split(' ').some((word) => lead.split(' ').includes(word));
-  const phrases = endingsIn(sampleOf(goods), completions, vocabulary).filter((ending) => !repeatsLead(ending));
+  const phrases = endingsIn(sampleOf(goods), unused, vocabulary).filter((ending) => !repeatsLead(ending));
   return { goods, relevanceOf, phrases: phrases.slice(0, SHOWN.phrases).map((ending) => `${lead} ${ending}`.trim()) };
 }
 

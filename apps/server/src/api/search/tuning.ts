@@ -5,6 +5,10 @@ import { transaction, type Database, type Tx } from '../../db/database';
 import { found, isDuplicate } from '../../db/errors';
 import { byOffset } from '../../db/paging';
 import { serve } from '../../http/domain';
+import { currentMirror } from '../listing/mirror';
+import { pickPage } from '../listing/order';
+import { tilesOf } from '../listing/tiles';
+import { findAsTyped } from './find';
 import { missedSearches, synonyms } from './tables';
 
 async function saveSynonym(db: Database, write: (tx: Tx) => Promise<Synonym[]>): Promise<Synonym> {
@@ -37,6 +41,11 @@ export const tuningEndpoints = serve(searchTuningRoutes, {
     saveSynonym(db, (tx) => tx.update(synonyms).set(body).where(eq(synonyms.id, params.id)).returning()),
   deleteSynonym: async ({ db }, { params }) =>
     found(await db.delete(synonyms).where(eq(synonyms.id, params.id)).returning()),
+  async trySearch(shop, { query }) {
+    const { goods, relevanceOf } = await findAsTyped(shop.db, await currentMirror(shop), query.q);
+    const [first] = await tilesOf(shop.db, pickPage(goods, { limit: 1 }, relevanceOf).items);
+    return { total: goods.length, example: first?.title ?? null };
+  },
   listMissedSearches: ({ db }, { query }) =>
     byOffset(query, (skip, take) =>
       db

@@ -34,6 +34,15 @@ export const searchTuningRoutes = {
     response: synonymSchema,
   }),
   deleteSynonym: route('DELETE /staff/synonyms/:id', MANAGERS, 'Remove a synonym', { params: byId }),
+  trySearch: route(
+    'GET /staff/search-trial',
+    MANAGERS,
+    'What a text finds as typed, with no correction and no record',
+    {
+      query: z.object({ q: anyText(MAX_PHRASE_LENGTH) }),
+      response: z.object({ total: z.int(), example: z.string().nullable() }),
+    },
+  ),
   listMissedSearches: route(
     'GET /staff/missed-searches',
     MANAGERS,

@@ -1,6 +1,12 @@
-import { connect } from '@lukoshko/client';
+import { bindRoutes, connect, liveSocket } from '@lukoshko/client';
+import { shopRoutes } from '@lukoshko/core';
 import { deviceServices, tokenVault } from './adapters/device';
+import { inboxPush } from './adapters/inbox-push';
 import { appConfig } from './src/constants/config';
 import { registerApp } from './src/register';
 
-registerApp({ ...deviceServices, connection: connect(appConfig.apiUrl, tokenVault) });
+const connection = connect(appConfig.apiUrl, tokenVault);
+const api = bindRoutes(shopRoutes, connection.send);
+const socket = liveSocket(connection, api.getMe);
+
+registerApp({ ...deviceServices, connection, socket, push: inboxPush(api, socket) });

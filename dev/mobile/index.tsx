@@ -1,6 +1,11 @@
 import '@expo/metro-runtime';
-import { connect } from '@lukoshko/client';
+import { bindRoutes, connect, liveSocket } from '@lukoshko/client';
+import { shopRoutes } from '@lukoshko/core';
 import { registerApp } from '../../apps/mobile/src/register';
 import { apiUrl, deviceServices, tokenVault } from './device';
+import { pollingPush } from './polling-push';
 
-registerApp({ ...deviceServices, connection: connect(apiUrl, tokenVault) });
+const connection = connect(apiUrl, tokenVault);
+const api = bindRoutes(shopRoutes, connection.send);
+
+registerApp({ ...deviceServices, connection, socket: liveSocket(connection, api.getMe), push: pollingPush(api) });

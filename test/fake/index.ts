@@ -1,12 +1,15 @@
 // An in-memory fake of the app's routes, for one shopper, built on the rules in packages/core.
+import { bindRoutes, liveSocket } from '@lukoshko/client';
 import { mayCall, Refusal, shopRoutes } from '@lukoshko/core';
+import { pollingPush } from '../../dev/mobile/polling-push';
 import { account } from './account';
 import { chat } from './chat';
 import { family } from './family';
+import { notices } from './notices';
 import { shopping } from './shopping';
 
 /** Each part adds its records to `state`, and returns its handlers by route name. */
-const PARTS = [account, shopping, family, chat];
+const PARTS = [account, shopping, family, chat, notices];
 
 const nameOf = (route) => Object.keys(shopRoutes).find((name) => shopRoutes[name] === route);
 
@@ -43,5 +46,12 @@ export function fakeShop() {
     };
   }
 
-  return { state, handlers, services: (signedIn) => ({ connection: connect(signedIn) }) };
+  /** The app's own socket client runs on the echo server. */
+  function services(signedIn) {
+    const connection = connect(signedIn);
+    const api = bindRoutes(shopRoutes, connection.send);
+    return { connection, socket: liveSocket(connection, api.getMe, state.echo.dial), push: pollingPush(api) };
+  }
+
+  return { state, handlers, services };
 }

@@ -17,6 +17,17 @@ export async function wipePhone() {
   await AsyncStorage.clear();
 }
 
+function memoryPhotoFolder() {
+  const folder = {
+    names: [],
+    keep: async ({ uri }) => folder.names.push(uri) && uri,
+    uriOf: (name) => name,
+    fileOf: async (name) => ({ uri: name, name, type: 'image/jpeg' }),
+    keepOnly: (names) => void (folder.names = folder.names.filter((name) => names.includes(name))),
+  };
+  return folder;
+}
+
 /** Mounts the whole app at an address, on a fake shop. It returns the services that it handed in. */
 export async function openApp(fake, url, { signedIn = true, ...overrides } = {}) {
   await wipePhone();
@@ -25,6 +36,7 @@ export async function openApp(fake, url, { signedIn = true, ...overrides } = {})
     ...fake.services(signedIn),
     brightness: { raise: jest.fn(), restore: jest.fn() },
     crashReports: { report: jest.fn() },
+    photoFolder: memoryPhotoFolder(),
     ...overrides,
   };
   if (signedIn) useSession.setState({ profileId: fake.state.profile.id });

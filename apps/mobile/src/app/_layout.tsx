@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { GroupStack } from '@/components/shell/GroupStack';
 import { palette } from '@/constants/theme';
 import { DataProvider } from '@/providers/DataProvider';
+import { LiveLink } from '@/providers/LiveLink';
 import { OverlayHost } from '@/providers/OverlayHost';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
@@ -24,6 +25,7 @@ export default function AppFrame(): ReactNode {
         <BottomSheetModalProvider>
           <GroupStack />
           <OverlayHost />
+          <LiveLink />
         </BottomSheetModalProvider>
       </DataProvider>
     </GestureHandlerRootView>

@@ -24,7 +24,9 @@ export const chatRoomSchema = z.object({
   ageMaxMonths: z.int().nullable(),
   /** It is a community room for the age of one of the family's children. */
   fits: z.boolean(),
-  /** Counted up to 100, and in a community room only once she has opened it. */
+  /** It is her own, or a community room that she has opened. */
+  joined: z.boolean(),
+  /** Counted up to 100, and only once she has joined. */
   unread: z.int(),
   lastMessage: chatMessageSchema.nullable(),
   mutedUntil: instant.nullable(),

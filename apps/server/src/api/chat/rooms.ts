@@ -21,7 +21,7 @@ export async function roomsOf(shop: Shop, profileId: string, which = sql`true`):
     sql`select r.id, r.kind, r.about, r.icon, r.child_id as "childId", r.owner_id as "ownerId",
                concat_ws(' · ', r.title, (select name from children where id = r.child_id)) as title,
                r.age_min_months as "ageMinMonths", r.age_max_months as "ageMaxMonths",
-               ${lastMessageFor(profileId)} as "lastMessage",
+               ${lastMessageFor(profileId)} as "lastMessage", r.kind <> 'community' or seen.seq is not null as joined,
                (select count(*)::int from (
                   select from chat_messages m
                   where m.room_id = r.id and m.seq > coalesce(seen.seq, case when r.kind <> 'community' then 0 end)

@@ -1,3 +1,4 @@
+import { useAddresses } from './addresses';
 import { useCard, useStatement } from './card';
 import { useCategories } from './catalogue';
 import { useOrders } from './orders';
@@ -8,6 +9,7 @@ export function useOfflineReserve(): void {
   useCard();
   useStatement();
   useOrders();
+  useAddresses();
   useCategories();
   useStores();
 }

@@ -119,6 +119,9 @@ test('a deal lowers a price until it is deleted', async ({ shop, office }) => {
   await expect(field(page, 'Цена по акции: Мишка Тоша')).toHaveValue('750');
   await expectAccessible(page);
   await button(page, 'Удалить').click();
+  await button(page, 'Не надо').press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(1);
+  await button(page, 'Удалить').click();
   await button(page.getByRole('dialog', { name: 'Вы уверены?' }), 'Удалить').click();
   await expect(page.getByText('Здесь пока пусто')).toBeVisible();
   expect(await offer()).toMatchObject({ price: 1000_00, oldPrice: null });

@@ -17,13 +17,14 @@ export function Confirm({
   onNo,
 }: Question & { busy?: boolean; onYes(): void; onNo(): void }): ReactNode {
   return (
-    <Modal opened onClose={onNo} title="Вы уверены?" zIndex={300}>
+    <Modal opened onClose={onNo} title="Вы уверены?" zIndex={300} onKeyDown={({ key }) => key === 'Escape' && onNo()}>
       <Text size="sm">{question}</Text>
       <Group mt="md">
         <Button color="error" loading={busy} onClick={onYes}>
           {action}
         </Button>
-        <Button variant="default" onClick={onNo}>
+        {/* The mark keeps Escape from closing the form beneath as well. */}
+        <Button variant="default" data-autofocus data-mantine-stop-propagation onClick={onNo}>
           Не надо
         </Button>
       </Group>

@@ -4,6 +4,7 @@ import {
   createTheme,
   darken,
   defaultVariantColorsResolver,
+  lighten,
   type CSSVariablesResolver,
   type VariantColorsResolver,
 } from '@mantine/core';
@@ -17,10 +18,12 @@ const variantColorResolver: VariantColorsResolver = (input) => {
   if (!tone) return usual;
   const { fill, label, text, tint } = palette[tone];
   if (input.variant === 'filled') return { ...usual, background: fill, hover: darken(fill, 0.06), color: label };
-  if (input.variant === 'light') return { ...usual, background: tint, hover: palette.white, color: text };
+  if (input.variant === 'light') return { ...usual, background: tint, hover: lighten(tint, 0.4), color: text };
   if (input.variant === 'subtle' || input.variant === 'outline') return { ...usual, hover: tint, color: text };
   return usual;
 };
+
+const overlayProps = { backgroundOpacity: 0.35 };
 
 export const theme = createTheme({
   colors: Object.fromEntries(TONES.map((tone) => [tone, colorsTuple(palette[tone].text)])),
@@ -41,8 +44,8 @@ export const theme = createTheme({
     InputClearButton: { defaultProps: { 'aria-label': 'Очистить' } },
     InputWrapper: { defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] } },
     Select: { defaultProps: { nothingFoundMessage: 'Ничего не найдено' } },
-    Modal: { defaultProps: { centered: true, radius: 'lg' }, styles: { title: { fontWeight: 700 } } },
-    Drawer: { defaultProps: { position: 'right' }, styles: { title: { fontWeight: 700 } } },
+    Modal: { defaultProps: { centered: true, radius: 'lg', overlayProps }, styles: { title: { fontWeight: 700 } } },
+    Drawer: { defaultProps: { position: 'right', overlayProps }, styles: { title: { fontWeight: 700 } } },
   },
 });
 

@@ -8,7 +8,7 @@ import {
   ORDER_STATUS_TITLES,
   STAFF_ROLE_TITLES,
 } from '@lukoshko/core';
-import { KEY_ROLE_TITLES, type AuditAction, type AuditEntry } from '@lukoshko/core/staff';
+import { KEY_ROLE_TITLES, NOWHERE, type AuditAction, type AuditEntry } from '@lukoshko/core/staff';
 import { formatDate, formatMoment } from '../../kit/formats';
 import { nameFields } from '../products/field-titles';
 
@@ -60,13 +60,15 @@ const PHRASES: Record<AuditAction, (details: Details) => Value[]> = {
     'price' in prices && `цена: ${price(prices.priceBefore)} → ${price(prices.price)}`,
     sku && `арт. ${sku}`,
   ],
-  stock_change: ({ onHandBefore, onHand, sku, location }) => [
-    `${onHandBefore} → ${onHand} шт.`,
-    sku && `арт. ${sku}`,
-    location === ONLINE && 'склад доставки',
-  ],
+  stock_change: ({ onHandBefore, onHand, sku }) => [`${onHandBefore} → ${onHand} шт.`, sku && `арт. ${sku}`],
   store_change: ({ change, closed }) => [change === 'created' ? 'добавлен' : 'изменён', closed ? 'закрыт' : 'открыт'],
-  import: () => [],
+  import(details) {
+    const { pictureHost, allowed, warehouse, location, hiddenVariants, products, added, changed, skipped } = details;
+    if (pictureHost) return [`фото с сайта ${pictureHost} ${allowed ? 'разрешены' : 'запрещены'}`];
+    if (warehouse) return [`склад «${warehouse}» ${location === NOWHERE ? 'снят с продажи' : 'привязан'}`];
+    if (hiddenVariants !== undefined) return [`скрыто вариантов, которых нет в файле: ${hiddenVariants}`];
+    return [formatGoods(Number(products)), `новых: ${added}`, `изменённых: ${changed}`, `пропущено строк: ${skipped}`];
+  },
   campaign: ({ ageBand }) => [
     `возраст детей: ${AGE_BANDS.find(({ id }) => id === ageBand)?.title.toLowerCase() ?? 'любой'}`,
   ],
@@ -89,6 +91,7 @@ function givenBack({ bonusSpent, giftCardUsed, status }: Details): Value[] {
 
 /** An entry's details as one line of plain Russian. */
 export function describeDeed({ action, details, store }: AuditEntry): string {
-  const line = [...PHRASES[action as AuditAction](details), store].filter(Boolean).join(' · ');
+  const place = details.location === ONLINE ? 'склад доставки' : store;
+  const line = [...PHRASES[action as AuditAction](details), place].filter(Boolean).join(' · ');
   return line.charAt(0).toUpperCase() + line.slice(1);
 }

@@ -42,7 +42,6 @@ function SalePrices({ product, onRemove }: { product: DealGoods; onRemove(): voi
           <MoneyField
             name={`salePrices.${variant.id}`}
             w={160}
-            size="xs"
             placeholder="Без скидки"
             aria-label={`Цена по акции: ${product.title} ${variantTitle(variant)}`}
           />

@@ -150,3 +150,33 @@ test("a store's employee corrects her own stock, and has no other editor", async
   await expect(field(page, 'Склад или магазин')).toHaveCount(0);
   await expect(page.getByRole('link', { name: 'Товары' })).toHaveCount(0);
 });
+
+test('news, a question and the terms reach customers', async ({ shop, office }) => {
+  const page = await office(await addEmployee(shop, 'manager'), '/news');
+  await button(page, 'Написать новость').click();
+  await fill(page, { Заголовок: 'Мы открылись', Текст: 'Приходите в гости' });
+  await save(page);
+  expect((await shop.guest.listNews()).items).toMatchObject([{ title: 'Мы открылись' }]);
+
+  await goTo(page, 'Частые вопросы');
+  await button(page, 'Новый вопрос').click();
+  await fill(page, { Вопрос: 'Есть ли доставка?', Ответ: 'Да' });
+  await save(page);
+  expect((await shop.guest.listFaq()).items).toMatchObject([{ answer: 'Да' }]);
+
+  await goTo(page, 'Документы');
+  await button(page.getByRole('region', { name: 'Условия использования' }), 'Написать').click();
+  await fill(page, { Текст: 'Оплата при получении.' });
+  await save(page, 'Опубликовать');
+  expect(await shop.guest.getLegalText({ params: { slug: 'terms' } })).toEqual({ body: 'Оплата при получении.' });
+});
+
+test("a page whose code can't be fetched says so, and opens after a reload", async ({ shop, office }) => {
+  const page = await office(await addEmployee(shop, 'manager'), '/news');
+  await page.route('**/FaqPage-*', (route) => route.abort());
+  await goTo(page, 'Частые вопросы');
+  await expect(page.getByText('Страница не открылась')).toBeVisible();
+  await page.unrouteAll();
+  await button(page, 'Обновить').click();
+  await expect(button(page, 'Новый вопрос')).toBeVisible();
+});

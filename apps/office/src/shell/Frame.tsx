@@ -5,6 +5,7 @@ import { Fragment, Suspense, type ReactNode } from 'react';
 import { Navigate, NavLink as RouterLink, Route, Routes } from 'react-router';
 import { Art } from '../kit/Art';
 import { Placeholder } from '../kit/Loaded';
+import { PageGuard } from './PageGuard';
 import { SECTION_GROUPS, sections } from './sections';
 import { signOut, useEmployee } from './session';
 
@@ -64,7 +65,15 @@ export function Frame(): ReactNode {
         <Suspense fallback={<Placeholder />}>
           <Routes>
             {allowed.map(({ path, page: Content }) => (
-              <Route key={path} path={`${path}/*`} element={<Content />} />
+              <Route
+                key={path}
+                path={`${path}/*`}
+                element={
+                  <PageGuard key={path}>
+                    <Content />
+                  </PageGuard>
+                }
+              />
             ))}
             <Route path="*" element={allowed[0] && <Navigate to={`/${allowed[0].path}`} replace />} />
           </Routes>

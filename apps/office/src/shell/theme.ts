@@ -24,6 +24,8 @@ const variantColorResolver: VariantColorsResolver = (input) => {
 };
 
 const overlayProps = { backgroundOpacity: 0.35 };
+/** Mantine outlines fields in this grey, which is too faint to see. */
+const outlined = { '--mantine-color-gray-4': palette.outline };
 
 export const theme = createTheme({
   colors: Object.fromEntries(TONES.map((tone) => [tone, colorsTuple(palette[tone].text)])),
@@ -41,6 +43,8 @@ export const theme = createTheme({
     Paper: { defaultProps: { withBorder: true, radius: 'lg' } },
     Badge: { defaultProps: { variant: 'light', tt: 'none', miw: 'max-content', fz: 'xs' } },
     CloseButton: { defaultProps: { 'aria-label': 'Закрыть' } },
+    Input: { styles: { wrapper: outlined } },
+    Checkbox: { styles: { root: outlined } },
     InputClearButton: { defaultProps: { 'aria-label': 'Очистить' } },
     InputWrapper: { defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] } },
     Select: { defaultProps: { nothingFoundMessage: 'Ничего не найдено' } },

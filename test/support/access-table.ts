@@ -67,7 +67,7 @@ const RULES = [
      GET POST /staff/deals, PUT DELETE /staff/deals/:id, GET /staff/deals/:id/products,
      GET POST /staff/promo-codes, PUT DELETE /staff/promo-codes/:id, GET POST /staff/rooms, PUT DELETE /staff/rooms/:id,
      GET POST /staff/synonyms, PUT DELETE /staff/synonyms/:id,
-     GET /staff/missed-searches, DELETE /staff/missed-searches/:id,
+     GET /staff/search-trial, GET /staff/missed-searches, DELETE /staff/missed-searches/:id,
      GET POST /staff/imports, GET /staff/imports/template, GET /staff/imports/:id, POST /staff/imports/:id/files,
      POST /staff/imports/:id/preview, POST /staff/imports/:id/apply, POST /staff/imports/:id/cancel,
      GET /staff/imports/:id/problems, GET /staff/imports/:id/missing, POST /staff/imports/:id/missing/hide,

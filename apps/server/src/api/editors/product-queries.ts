@@ -8,17 +8,11 @@ import { products, variants } from '../catalogue/tables';
 import { branchOf } from './categories';
 import { hasWords } from './matching';
 
-/** Whether a variant's SKU starts with `q`. A pattern would take too long over every variant of the shop. */
-export function skuStartsWith(q: string): SQL {
-  return sql`(sku ^@ ${q} or sku ^@ ${q.toUpperCase()})`;
-}
-
-export function isCalled(q: string): SQL {
-  return hasWords(q, [products.title, products.brand]);
-}
-
-export function matchesProduct(q: string): SQL {
-  return sql`(${isCalled(q)} or products.id in (select product_id from variants where ${skuStartsWith(q)}))`;
+/** By title, brand or the start of a SKU. A pattern would take too long over every variant of the shop. */
+export function matchesProduct(q: string): SQL | undefined {
+  if (!q) return undefined;
+  return sql`(${hasWords(q, [products.title, products.brand])}
+              or products.id in (select product_id from variants where sku ^@ ${q} or sku ^@ ${q.toUpperCase()}))`;
 }
 
 const SHELVES = {
@@ -29,7 +23,7 @@ const SHELVES = {
 
 export function findProducts(db: Db, { q, categoryId, only, ...page }: ProductSearch): Promise<Page<ProductSummary>> {
   const wanted = and(
-    q ? matchesProduct(q) : undefined,
+    matchesProduct(q),
     categoryId ? sql`category_id in ${branchOf(categoryId)}` : undefined,
     only && SHELVES[only],
   );

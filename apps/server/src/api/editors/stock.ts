@@ -1,6 +1,6 @@
 import { ONLINE, Refusal, type Page } from '@lukoshko/core';
 import type { RecordQuery, StockRecord } from '@lukoshko/core/staff';
-import { and, desc, eq, getTableColumns, or, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { found } from '../../db/errors';
 import { byOffset } from '../../db/paging';
@@ -8,7 +8,7 @@ import type { StaffCaller } from '../auth/callers';
 import { products, stock, variants } from '../catalogue/tables';
 import { stores } from '../stores/tables';
 import type { GoodsEdit } from './goods-edit';
-import { isCalled, matchesProduct, skuStartsWith } from './product-queries';
+import { matchesProduct } from './product-queries';
 
 /** The location, if this employee may see and correct its stock. */
 export function allowedLocation(caller: StaffCaller, location: string): string {
@@ -29,8 +29,7 @@ export function findStock(db: Db, location: string, { q, ...page }: RecordQuery)
       .from(products)
       .innerJoin(variants, eq(variants.productId, products.id))
       .leftJoin(stock, and(eq(stock.variantId, variants.id), eq(stock.location, location)))
-      // Products are narrowed first, or a title would be matched once for each of its variants.
-      .where(q ? and(matchesProduct(q), or(skuStartsWith(q), isCalled(q))) : undefined)
+      .where(matchesProduct(q))
       .orderBy(desc(products.seq), variants.seq)
       .offset(skip)
       .limit(take),

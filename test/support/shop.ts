@@ -38,6 +38,7 @@ export async function openShop(settings = {}, log = undefined) {
   const { shop, outbox, clock } = server;
   return {
     ...shop,
+    server,
     url,
     outbox,
     clock,

@@ -39,6 +39,7 @@ export const serverSettings = shopSettings.extend({
   SECRET: z.string().min(32, 'must be at least 32 characters'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  METRICS_TOKEN: z.string().min(16, 'must be at least 16 characters').optional(),
   TRUSTED_PROXIES: commaList,
   CORS_ORIGINS: commaList,
   REQUESTS_PER_MINUTE: count(3000),

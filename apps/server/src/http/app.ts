@@ -8,6 +8,7 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { ZodType } from 'zod';
 import type { Shop } from '../shop';
 import type { Domain } from './domain';
+import { serveMetrics } from './metrics';
 import { mount } from './mount';
 import { serveOffice } from './office';
 import { sendRefusal } from './refusals';
@@ -64,6 +65,7 @@ export async function buildHttp(shop: Shop, domains: Domain[]): Promise<FastifyI
     done();
   });
   limitRequestRate(shop, http);
+  await serveMetrics(shop, http);
   await http.register(multipart);
   await http.register(swagger, {
     openapi: {

@@ -1,7 +1,7 @@
 import type { Page } from '@lukoshko/core';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
 import type { Paged } from '@/api/types';
 import { GUTTER } from '@/constants/theme';
 import { useBottomClearance } from '@/hooks/navigation';
@@ -22,6 +22,16 @@ interface Props<Item> {
 /** Half the gap between items; each cell and the list's edge carry one half. */
 const HALF_GAP = 6;
 
+/** FlashList throws if a cell reports its size after the list has shrunk past it, so late reports are dropped. */
+function Cell({ onLayout, ...props }: ViewProps): ReactNode {
+  const report = useRef(onLayout);
+  useLayoutEffect(() => {
+    report.current = onLayout;
+    return () => (report.current = undefined);
+  }, [onLayout]);
+  return <View {...props} onLayout={(event) => report.current?.(event)} />;
+}
+
 /** A virtualised, endless list with its loading, empty and error states. It takes the place of a screen's Body. */
 export function PagedList<Item extends { id: string }>({
   query,
@@ -41,6 +51,7 @@ export function PagedList<Item extends { id: string }>({
   return (
     <FlashList
       data={items}
+      CellRendererComponent={Cell}
       numColumns={columns}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => <View className="grow p-1.5">{renderItem(item)}</View>}

@@ -13,7 +13,8 @@ const UP_TO = new RegExp(String.raw`${START}до\s*${NUMBER}${UNIT}`, 'g');
 
 /** Goods on whose packs «6+» counts months. */
 const FOR_INFANTS = /пюре|(?<![а-я])(каш[аик]|смесь|сок(?![а-я])|соск[аи])|пустышк|бутылочк|поильник|прорезыват/;
-const NOT_AN_AGE = /(гарант|срок|годност|хран[еия]|служ[биа]|на рынке)[^.;\n]*/g;
+const NOT_AN_AGE =
+  /(гарант|срок|годност|хран[еия]|служ[биа]|на рынке)[^.;\n]*|(размер|подгузники|трусики)[^.\d]{0,30}\d\+(?! ?мес)|[1-9]\d\+ (?!мес|лет)[а-я]/g;
 
 function normalised(text: string): string {
   return text

@@ -47,7 +47,7 @@ export interface Outcome {
 /** Where the progress bar stands once the files are read, and once the goods are in. Pictures take the rest. */
 const [READ, APPLIED] = [35, 95];
 const BULK_PRODUCTS = 500;
-const BULK_TABLES = 'products, variants, stock, listing, import_pictures';
+const BULK_TABLES = 'products, variants, stock, listing, search_texts, import_pictures';
 
 async function writeWarehouses(tx: Tx, contents: Contents): Promise<void> {
   const titles = new Map((await tx.select().from(warehouses)).map((row) => [row.externalId, row.title]));

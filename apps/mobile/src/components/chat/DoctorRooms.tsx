@@ -20,7 +20,7 @@ export function DoctorRooms(): ReactNode {
         icon="doctor"
         title="Спросите педиатра"
         text="Чат с врачом открывается для каждого ребёнка, которого добавили вы."
-        action={{ title: 'Добавить ребёнка', onPress: () => router.push('/children') }}
+        action={{ title: 'Добавить ребёнка', onPress: () => router.push('/children/new') }}
       />
     );
   }

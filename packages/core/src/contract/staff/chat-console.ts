@@ -40,7 +40,10 @@ export const communityRoomForm = z
   .object({
     title: text(60),
     about: anyText(200).default(''),
-    icon: z.enum(ICON_NAMES).default('chats'),
+    icon: z
+      .enum(ICON_NAMES)
+      .nullish()
+      .transform((icon) => icon ?? 'chats'),
     ageMinMonths: ageMonths.nullable().default(null),
     ageMaxMonths: ageMonths.nullable().default(null),
     archived: z.boolean().default(false),

@@ -3,7 +3,7 @@ import { Refusal, SOCKET_PATH } from '@lukoshko/core';
 import { sql } from 'drizzle-orm';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { array, rows } from '../../../db/database';
+import { rows } from '../../../db/database';
 import type { Shop } from '../../../shop';
 import { identify } from '../../auth/callers';
 import { chatLimit } from '../limits';
@@ -16,23 +16,13 @@ const MAX_FRAME_BYTES = 32 * 1024;
 
 const handshake = z.object({ token: z.string() });
 
-/** Closes the sockets whose session has ended, or whose employee no longer has the rights that she connected with. */
-async function dismissOutdated({ db, log }: Shop, peers: Peer[]): Promise<void> {
-  if (peers.length === 0) return;
-  const sessions = await rows<{ id: string; role: string; storeId: string | null }>(
-    db,
-    sql`select s.id, coalesce(e.role, 'shopper') as role, e.store_id as "storeId"
-        from sessions s left join staff e on e.id = s.staff_id
-        where s.id = any(${array(peers.map(({ caller }) => caller.sessionId))}) and e.disabled is not true`,
-  ).catch((err: unknown) => {
-    log.warn({ err }, 'sessions of sockets were not checked');
-    return [];
-  });
-  const current = new Map(sessions.map((session) => [session.id, session]));
-  for (const { caller, wire } of peers) {
-    const now = current.get(caller.sessionId);
-    if (now?.role !== caller.role || (caller.role === 'store' && now.storeId !== caller.storeId))
-      wire.close(CLOSE_CODES.sessionEnded);
+/** A session may end during the handshake, when there is no socket to close yet. */
+async function confirmSession({ db }: Shop, { caller, wire }: Peer): Promise<void> {
+  try {
+    const sessions = await rows(db, sql`select from sessions where id = ${caller.sessionId}`);
+    if (sessions.length === 0) wire.close(CLOSE_CODES.sessionEnded);
+  } catch {
+    wire.close(CLOSE_CODES.catchUp);
   }
 }
 
@@ -45,10 +35,7 @@ function ping(peer: Peer): void {
 export async function serveSockets(shop: Shop, http: FastifyInstance): Promise<void> {
   const peers = new Peers();
   const stopRelay = relayEvents(shop, peers);
-  const heartbeat = setInterval(() => {
-    peers.all.forEach(ping);
-    void dismissOutdated(shop, [...peers.all]);
-  }, HEARTBEAT_MS).unref();
+  const heartbeat = setInterval(() => peers.all.forEach(ping), HEARTBEAT_MS).unref();
 
   await http.register(websocket, {
     options: { maxPayload: MAX_FRAME_BYTES },
@@ -79,7 +66,6 @@ export async function serveSockets(shop: Shop, http: FastifyInstance): Promise<v
     peers.add(peer);
     wire.on('pong', () => (peer.answeredPing = true));
     wire.on('close', () => peers.remove(peer));
-    // The session may have ended during the handshake, when there was no socket to close yet.
-    answerFrames(shop, peer, dismissOutdated(shop, [peer]));
+    answerFrames(shop, peer, confirmSession(shop, peer));
   });
 }

@@ -2,6 +2,7 @@ import { formatCardNumber, formatPhone } from '@lukoshko/core';
 import { randomUUID } from 'node:crypto';
 import { afterAll, describe, expect, test } from 'vitest';
 import { addProduct } from '../support/goods';
+import { join } from '../support/loyalty';
 import { buy, line } from '../support/orders';
 import { outcome, tally } from '../support/outcomes';
 import { addEmployee, addShopper } from '../support/people';
@@ -19,7 +20,7 @@ test('a customer is found by phone, card or order, with her family and ledger', 
   const { api } = await addEmployee(shop, 'support');
   const [anna, granny] = [await addShopper(shop), await addShopper(shop, { name: 'Бабушка' })];
   const [card, oldCard] = [await anna.api.getCard(), await granny.api.getCard()];
-  await granny.api.joinFamily({ body: { code: (await anna.api.createInvite()).code } });
+  await join(granny, anna);
   const order = await buy(granny, [line(await addProduct(shop))]);
   const names = async (q) => (await api.listCustomers({ query: { q } })).items.map(({ name }) => name).sort();
   expect(await names(formatPhone(anna.phone).replace('+7', '8'))).toEqual(['Анна']);

@@ -1,6 +1,7 @@
 import { groupCode, MINUTE, withCheckDigit } from '@lukoshko/core';
 import { afterAll, describe, expect, test } from 'vitest';
 import { addProduct } from '../support/goods';
+import { bonusesOf, join } from '../support/loyalty';
 import { buy, deliver, line } from '../support/orders';
 import { outcome, tally } from '../support/outcomes';
 import { addEmployee, addShopper, lastCode } from '../support/people';
@@ -18,14 +19,10 @@ async function customer(bonuses = 0, name = 'Анна') {
 }
 async function relativeOf(owner) {
   const relative = await customer(0, 'Бабушка');
-  await relative.api.joinFamily({ body: { code: (await owner.api.createInvite()).code } });
+  await join(relative, owner);
   return relative;
 }
 const codeOf = async (shopper) => (await shopper.api.createSpendCode()).code;
-const bonusesOf = async (shopper) => {
-  const { balance, pending } = await shopper.api.getCard();
-  return [balance, pending];
-};
 const spend = ({ cardNumber }, code, rest = {}) =>
   till.sell({ sum: 2000_00, bonusSpent: 600, cardNumber, code, ...rest });
 const giftBalance = async ({ id }) => (await shop.sql('select balance from gift_cards where id = $1', [id]))[0].balance;

@@ -3,14 +3,16 @@ import { Group, Paper, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Art } from './Art';
 
+/** What a figure is made of. A part with no text is left out. */
+export type TallyParts = Record<string, string | 0 | false | null>;
+
 interface Props {
   label: string;
   figure: string;
   /** Tints the card; without it the card is white. */
   tone?: Tone;
   icon?: IconName;
-  /** What the figure is made of. A part with no text is left out. */
-  parts?: Record<string, string | 0 | false | null>;
+  parts?: TallyParts;
   children?: ReactNode;
 }
 

@@ -1,4 +1,4 @@
-import { formatMoney, mayCall, type Tone } from '@lukoshko/core';
+import { formatMoney, GIFT_CARD_STATUS_TITLES, mayCall, type GiftCardStatus, type Tone } from '@lukoshko/core';
 import { customerRoutes, type CustomerGiftCard } from '@lukoshko/core/staff';
 import { Badge } from '@mantine/core';
 import type { ReactNode } from 'react';
@@ -10,14 +10,7 @@ import { formatDate } from '../../kit/formats';
 import { RowsTable, type Column } from '../../kit/PagedTable';
 import { useEmployee } from '../../shell/session';
 
-const STATUSES: Record<CustomerGiftCard['status'], { title: string; tone: Tone }> = {
-  pending_payment: { title: 'Ждёт оплаты', tone: 'bonus' },
-  active: { title: 'Действует', tone: 'primary' },
-  spent: { title: 'Потрачена', tone: 'neutral' },
-  expired: { title: 'Срок истёк', tone: 'neutral' },
-  blocked: { title: 'Заблокирована', tone: 'error' },
-  void: { title: 'Аннулирована', tone: 'neutral' },
-};
+const TONES: Partial<Record<GiftCardStatus, Tone>> = { pending_payment: 'bonus', active: 'primary', blocked: 'error' };
 
 function BlockButton({ card: { id, status, codeEnd } }: { card: CustomerGiftCard }): ReactNode {
   const { role } = useEmployee();
@@ -57,7 +50,10 @@ const COLUMNS: Column<CustomerGiftCard>[] = [
     ),
   },
   { title: 'Срок', cell: ({ validTo }) => (validTo ? `до ${formatDate(validTo)}` : '—') },
-  { title: 'Статус', cell: ({ status }) => <Badge color={STATUSES[status].tone}>{STATUSES[status].title}</Badge> },
+  {
+    title: 'Статус',
+    cell: ({ status }) => <Badge color={TONES[status] ?? 'neutral'}>{GIFT_CARD_STATUS_TITLES[status]}</Badge>,
+  },
   { title: 'Действие', align: 'right', cell: (card) => <BlockButton card={card} /> },
 ];
 

@@ -17,6 +17,12 @@ const KINDS: Record<BonusKind, string> = {
   adjustment: 'Корректировка',
 };
 
+function waitOf({ amount, pending, availableAt }: BonusTxn): string | null {
+  if (!pending) return null;
+  if (amount < 0) return 'из ожидающих';
+  return availableAt ? `ждут до ${formatMoment(availableAt)}` : 'ждут получения заказа';
+}
+
 const COLUMNS: Column<BonusTxn>[] = [
   {
     title: 'Операция',
@@ -29,10 +35,10 @@ const COLUMNS: Column<BonusTxn>[] = [
   {
     title: 'Бонусы',
     align: 'right',
-    cell: ({ amount, pending, availableAt }) => (
-      <Captioned caption={pending && (availableAt ? `ждут до ${formatMoment(availableAt)}` : 'ждут получения заказа')}>
-        <Text span inherit fw={700} c={pending ? 'bonus' : amount > 0 ? 'primary' : undefined}>
-          {formatSigned(amount)}
+    cell: (entry) => (
+      <Captioned caption={waitOf(entry)}>
+        <Text span inherit fw={700} c={entry.pending ? 'bonus' : entry.amount > 0 ? 'primary' : undefined}>
+          {formatSigned(entry.amount)}
         </Text>
       </Captioned>
     ),

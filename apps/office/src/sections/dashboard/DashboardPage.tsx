@@ -36,17 +36,22 @@ function Headlines({ days, owed }: Dashboard): ReactNode {
       />
       <Tally
         tone="bonus"
-        label="Сеть должна бонусами"
+        label="Долг сети: бонусы"
         figure={formatMoney((owed.bonuses + owed.pendingBonuses) * KOPECKS_PER_BONUS)}
         parts={{ 'Можно тратить': formatCount(owed.bonuses), Ожидают: formatCount(owed.pendingBonuses) }}
       />
-      <Tally tone="gift" label="Сеть должна по подарочным картам" figure={wholeRoubles(owed.giftCards)} />
+      <Tally
+        tone="gift"
+        label="Долг сети: подарочные карты"
+        parts={{ 'Карт с остатком': formatCount(owed.giftCardCount) }}
+        figure={wholeRoubles(owed.giftCards)}
+      />
     </SimpleGrid>
   );
 }
 
 function Charts({ days }: Pick<Dashboard, 'days'>): ReactNode {
-  const { primary, family, bonus, gift, info } = palette;
+  const { primary, family, bonus, gift } = palette;
   return (
     <>
       <DayChart
@@ -63,8 +68,7 @@ function Charts({ days }: Pick<Dashboard, 'days'>): ReactNode {
           title="Заказы и чеки"
           days={days}
           series={[
-            { name: 'ordersPlaced', label: 'Оформлено', color: info.fill },
-            { name: 'ordersDelivered', label: 'Выдано', color: primary.fill },
+            { name: 'ordersPlaced', label: 'Заказы', color: primary.fill },
             { name: 'receipts', label: 'Чеки', color: family.fill },
           ]}
         />
@@ -93,7 +97,7 @@ export default function DashboardPage(): ReactNode {
   return (
     <Page
       title="Сводка"
-      hint="По дню получения, за вычетом возвратов"
+      hint="Выручка — по дню выдачи, за вычетом возвратов"
       actions={
         <>
           <SegmentedControl aria-label="Период" data={PERIODS} value={days} onChange={setDays} />

@@ -5,7 +5,7 @@ import type { Section } from '../../shell/sections';
 export const section: Section = {
   path: 'dashboard',
   title: 'Сводка',
-  icon: 'star',
+  icon: 'home',
   group: 'Работа',
   order: 70,
   access: dashboardRoutes.getDashboard.access,

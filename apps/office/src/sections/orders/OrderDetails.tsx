@@ -1,12 +1,4 @@
-import {
-  formatBonuses,
-  formatMoney,
-  formatPhone,
-  isOpenOrder,
-  KOPECKS_PER_BONUS,
-  mayCall,
-  ORDER_STATUS_TITLES,
-} from '@lukoshko/core';
+import { formatMoney, formatPhone, isOpenOrder, mayCall, ORDER_STATUS_TITLES } from '@lukoshko/core';
 import { customerRoutes, type DeskOrder } from '@lukoshko/core/staff';
 import { Alert, Anchor, Box, Group, Paper, SimpleGrid, Stack, Text, Timeline } from '@mantine/core';
 import type { ReactNode } from 'react';
@@ -19,6 +11,7 @@ import { buyerOf, destinationOf, entriesOf } from './contents';
 import { EntryRow } from './EntryRow';
 import { NextStep } from './NextStep';
 import { OrderActions } from './OrderActions';
+import { paymentParts } from './payment-parts';
 import { StatusBadge } from './StatusBadge';
 
 function Recipient({ order }: { order: DeskOrder }): ReactNode {
@@ -44,21 +37,14 @@ function Recipient({ order }: { order: DeskOrder }): ReactNode {
 }
 
 function Sums({ order }: { order: DeskOrder }): ReactNode {
-  const { status, subtotal, promoCode, promoDiscount, bonusSpent, giftCardUsed, total, earned, refunded } = order;
+  const { status, total } = order;
   const cancelled = status === 'cancelled';
   return (
     <Tally
       tone={isOpenOrder(status) ? 'primary' : 'neutral'}
       label={cancelled ? 'Сумма заказа' : status === 'delivered' ? 'Оплачено' : 'К оплате при получении'}
       figure={formatMoney(total)}
-      parts={{
-        Товары: subtotal !== total && formatMoney(subtotal),
-        [`Промокод ${promoCode}`]: promoDiscount && formatMoney(-promoDiscount),
-        Бонусами: bonusSpent && formatMoney(-bonusSpent * KOPECKS_PER_BONUS),
-        'Подарочной картой': giftCardUsed && formatMoney(-giftCardUsed),
-        'Уже вернули деньгами': refunded && formatMoney(refunded),
-        'Покупателю на карту': !cancelled && earned && `+${formatBonuses(earned)}`,
-      }}
+      parts={paymentParts(cancelled ? { ...order, earned: 0 } : order)}
     >
       <NextStep order={order} size="md" mt="xs" />
     </Tally>

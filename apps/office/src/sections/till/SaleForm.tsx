@@ -5,9 +5,10 @@ import { IconBarcode } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { MoneyField, NumberField, TextField } from '../../kit/fields';
+import { Tally } from '../../kit/Tally';
+import { paymentParts } from '../orders/payment-parts';
 import { STOP, stepOnEnter } from './keyboard';
 import { KeyFields } from './KeyFields';
-import { SaleTally } from './SaleTally';
 import { ScannedCard } from './ScannedCard';
 import { useSale, type SaleDraft } from './useSale';
 
@@ -20,15 +21,16 @@ function SaleFields({ sale }: { sale: SaleDraft }): ReactNode {
   const maySpend = card.isLoading || maxBonus > 0 || Boolean(values.bonusSpent);
   return (
     <Stack gap="sm">
-      <TextField
-        {...FIELD}
-        name="cardNumber"
-        label="Карта покупателя"
-        placeholder="Отсканируйте штрихкод"
-        inputMode="numeric"
-        leftSection={<IconBarcode size={22} />}
-        autoFocus
-      />
+      <div onBlur={() => form.trigger('cardNumber')}>
+        <TextField
+          {...FIELD}
+          name="cardNumber"
+          label="Карта покупателя"
+          placeholder="Отсканируйте штрихкод"
+          inputMode="numeric"
+          leftSection={<IconBarcode size={22} />}
+        />
+      </div>
       <MoneyField {...FIELD} name="sum" label="Сумма чека" />
       <SimpleGrid cols={2} spacing="xs">
         <NumberField
@@ -107,6 +109,7 @@ export function SaleForm({ storeId, last, onSold }: Props): ReactNode {
   const sale = useSale(storeId, onSold);
   const { cardNumber, sum } = sale.values;
   const done = cardNumber || sum ? undefined : last;
+  const sums = done ? { ...done, subtotal: done.sum } : sale.pricing;
   return (
     <FormProvider {...sale.form}>
       <form noValidate onSubmit={sale.commit} onKeyDown={stepOnEnter}>
@@ -129,11 +132,13 @@ export function SaleForm({ storeId, last, onSold }: Props): ReactNode {
           </Grid.Col>
           <Grid.Col span={{ base: 12, sm: 5 }}>
             <Stack>
-              {done ? (
-                <SaleTally icon="done" label={`Чек № ${done.number} проведён. К оплате`} sums={done} />
-              ) : (
-                <SaleTally icon="cart" label="К оплате" sums={{ ...sale.pricing, sum: sale.pricing.subtotal }} />
-              )}
+              <Tally
+                tone="primary"
+                icon={done ? 'done' : 'cart'}
+                label={done ? `Чек № ${done.number} проведён. К оплате` : 'К оплате'}
+                figure={formatMoney(sums.total)}
+                parts={paymentParts(sums)}
+              />
               <ScannedCard card={sale.card} onCodeSent={() => sale.form.setFocus('code')} />
             </Stack>
           </Grid.Col>

@@ -10,8 +10,8 @@ import { useCounter } from './counter';
 import { Receipts } from './Receipts';
 import { SaleForm } from './SaleForm';
 
-/** Leaves the search ready for a scanner. */
-const focusSearch = (panel: HTMLElement | null): void => panel?.querySelector('input')?.focus();
+/** Runs each time a tab is shown, and leaves it ready for a scanner. */
+const focusFirstField = (panel: HTMLElement | null): void => panel?.querySelector('input')?.focus();
 
 function Till({ storeId }: { storeId: string }): ReactNode {
   const [tab, setTab] = useState<string | null>('sale');
@@ -25,7 +25,7 @@ function Till({ storeId }: { storeId: string }): ReactNode {
     [],
   );
   return (
-    <Tabs value={tab} onChange={setTab} keepMounted={false}>
+    <Tabs value={tab} onChange={setTab}>
       <Tabs.List mb="md">
         <Tabs.Tab value="sale" rightSection={<Kbd>F2</Kbd>}>
           Продажа
@@ -35,10 +35,12 @@ function Till({ storeId }: { storeId: string }): ReactNode {
         </Tabs.Tab>
       </Tabs.List>
       <Tabs.Panel value="sale">
-        <SaleForm key={last?.id} storeId={storeId} last={last} onSold={setLast} />
+        <div key={last?.id} ref={focusFirstField}>
+          <SaleForm storeId={storeId} last={last} onSold={setLast} />
+        </div>
       </Tabs.Panel>
       <Tabs.Panel value="receipts">
-        <div ref={focusSearch}>
+        <div ref={focusFirstField}>
           <Receipts storeId={storeId} />
         </div>
       </Tabs.Panel>

@@ -1,7 +1,7 @@
-import { Refusal } from '@lukoshko/core';
+import { giftCardStatus, Refusal } from '@lukoshko/core';
 import type { CustomerGiftCard } from '@lukoshko/core/staff';
-import { eq, sql } from 'drizzle-orm';
-import { rows, transaction } from '../../db/database';
+import { desc, eq, or, sql } from 'drizzle-orm';
+import { transaction } from '../../db/database';
 import { keyedHash } from '../../runtime/secrets';
 import type { Shop } from '../../shop';
 import { lockGiftCard } from '../gift-cards/spending';
@@ -12,17 +12,21 @@ import { audit } from '../team/audit';
 const MOST_SHOWN = 100;
 
 /** The cards that a customer was given or has bought, newest first. */
-export function giftCardsOf(shop: Shop, { id, phone }: ProfileRow): Promise<CustomerGiftCard[]> {
-  const owned = sql`recipient_hash = ${keyedHash(shop, phone)}`;
-  return rows<CustomerGiftCard>(
-    shop.db,
-    sql`select id, right(code, 4) as "codeEnd", nominal, balance, valid_to::text as "validTo", ${owned} as owned,
-               case when state <> 'active' then state when balance = 0 then 'spent'
-                    when valid_to < ${shop.today()} then 'expired' else state end as status
-        from gift_cards
-        where ${owned} or order_id = any(array(select o.id from orders o where o.profile_id = ${id}))
-        order by seq desc limit ${MOST_SHOWN}`,
-  );
+export async function giftCardsOf(shop: Shop, { id, phone }: ProfileRow): Promise<CustomerGiftCard[]> {
+  const phoneHash = keyedHash(shop, phone);
+  const bought = sql`order_id = any(array(select o.id from orders o where o.profile_id = ${id}))`;
+  const cards = await shop.db
+    .select()
+    .from(giftCards)
+    .where(or(eq(giftCards.recipientHash, phoneHash), bought))
+    .orderBy(desc(giftCards.seq))
+    .limit(MOST_SHOWN);
+  return cards.map(({ code, ...card }) => ({
+    ...card,
+    codeEnd: code && code.slice(-4),
+    status: giftCardStatus(card, shop.today()),
+    owned: card.recipientHash === phoneHash,
+  }));
 }
 
 export function setGiftCardBlocked(shop: Shop, actorId: string, id: string, blocked: boolean): Promise<void> {

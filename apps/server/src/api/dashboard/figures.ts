@@ -67,10 +67,11 @@ export async function owedNow(shop: Shop): Promise<Dashboard['owed']> {
   return found(
     await rows<Dashboard['owed']>(
       shop.db,
-      sql`select coalesce(sum(greatest(balance + coalesce(due.amount, 0), 0)), 0)::float8 as bonuses,
+      sql`with live as (select balance as money from gift_cards where balance > 0 and valid_to >= ${shop.today()})
+          select coalesce(sum(greatest(balance + coalesce(due.amount, 0), 0)), 0)::float8 as bonuses,
                  coalesce(sum(pending - coalesce(due.amount, 0)), 0)::float8 as "pendingBonuses",
-                 (select coalesce(sum(g.balance), 0)::float8 from gift_cards g
-                  where g.valid_to >= ${shop.today()}) as "giftCards"
+                 (select coalesce(sum(money), 0)::float8 from live) as "giftCards",
+                 (select count(*)::int from live) as "giftCardCount"
           from cards
           left join (select card_id, sum(amount)::int as amount from bonus_holds
                      where not released and available_at <= ${shop.clock.now()} group by card_id) due on due.card_id = cards.id

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { GIFT_CARD_STATUSES } from '../../rules/gift-cards';
 import { MANAGERS, SUPPORT_STAFF } from '../../rules/roles';
 import { bonusTxnSchema, cardSchema } from '../card';
 import { anyText, byId, instant, pageOf, pageQuery, text } from '../fields';
@@ -6,7 +7,7 @@ import { route } from '../route';
 
 /** What all of support together may add to and take from one card in one of the shop's days. */
 export const SUPPORT_DAILY_BONUSES = 1000;
-export const MAX_ADJUSTMENT = 100_000;
+const MAX_ADJUSTMENT = 100_000;
 
 export const adjustmentForm = z.object({
   amount: z
@@ -27,7 +28,7 @@ const customerGiftCardSchema = z.object({
   codeEnd: z.string().nullable(),
   nominal: z.int(),
   balance: z.int(),
-  status: z.enum(['pending_payment', 'active', 'spent', 'expired', 'blocked', 'void']),
+  status: z.enum(GIFT_CARD_STATUSES),
   validTo: z.string().nullable(),
   /** False for a card that the customer bought for someone else. */
   owned: z.boolean(),

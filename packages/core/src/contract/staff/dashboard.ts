@@ -26,7 +26,7 @@ export type TradeDay = z.output<typeof tradeDaySchema>;
 const dashboardSchema = z.object({
   days: z.array(tradeDaySchema),
   /** What the whole chain owes now: bonuses in points, gift cards in kopecks. */
-  owed: z.object({ bonuses: z.int(), pendingBonuses: z.int(), giftCards: z.int() }),
+  owed: z.object({ bonuses: z.int(), pendingBonuses: z.int(), giftCards: z.int(), giftCardCount: z.int() }),
 });
 export type Dashboard = z.output<typeof dashboardSchema>;
 

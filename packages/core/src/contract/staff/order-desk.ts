@@ -13,7 +13,7 @@ export const orderLocation = z.union([z.literal(ONLINE), id]);
 
 const shareSchema = z.object({ promo: z.int(), bonus: z.int(), gift: z.int(), cash: z.int() });
 
-export const deskOrderSchema = orderSchema.extend({
+const deskOrderSchema = orderSchema.extend({
   contactName: z.string().nullable(),
   contactPhone: z.string().nullable(),
   /** `shares` says how each unit was paid for. Units leave from the front. */

@@ -19,7 +19,7 @@ const receiptSum = kopecks.min(1, 'Введите сумму');
 const storeId = id.nullish();
 
 /** With its store, this is what makes a receipt, or a return, the same one when it is sent again. */
-export const receiptKey = z.object({ register: text(40), shift: counter, number: counter });
+const receiptKey = z.object({ register: text(40), shift: counter, number: counter });
 export type ReceiptKey = z.output<typeof receiptKey>;
 
 const sale = z.object({
@@ -70,7 +70,7 @@ const tillDocument = receiptSums.extend({
 });
 
 /** Its own sums are those of the sale, whatever has been returned since. */
-export const receiptSchema = tillDocument.extend({
+const receiptSchema = tillDocument.extend({
   storeId: z.string(),
   cardNumber: z.string().nullable(),
   orderNumber: z.string().nullable(),

@@ -37,13 +37,14 @@ async function showInTray({ id, title, body, link }: Notice): Promise<void> {
   });
 }
 
-async function askPermissionOnce(): Promise<void> {
+async function askPermission(): Promise<void> {
   // Android asks only once there is a channel.
   if (Platform.OS === 'android')
     await Notifications.setNotificationChannelAsync(CHANNEL, {
       name: 'Уведомления',
       importance: Notifications.AndroidImportance.HIGH,
     });
+  // Not by `status`, which Android reports as denied before anyone has been asked.
   if ((await Notifications.getPermissionsAsync()).canAskAgain) await Notifications.requestPermissionsAsync();
 }
 
@@ -86,7 +87,7 @@ export function inboxPush(api: Pick<ShopApi, 'listNotices'>, socket: Pick<LiveSo
   return {
     async register() {
       await enqueue(() => BackgroundTask.registerTaskAsync(TASK, { minimumInterval: BACKGROUND_MINUTES }));
-      await Promise.all([enqueue(checkInbox), askPermissionOnce()]);
+      await Promise.all([enqueue(checkInbox), askPermission()]);
     },
     async unregister() {
       await enqueue(async () => {

@@ -1,11 +1,13 @@
 import { categories, products, stock, variants } from '@lukoshko/server/api/catalogue/tables';
+import { refreshListing } from '@lukoshko/server/api/listing/refresh';
 import { stores } from '@lukoshko/server/api/stores/tables';
+import { transaction } from '@lukoshko/server/db/database';
 import { found } from '@lukoshko/server/db/errors';
 import type { Shop } from '@lukoshko/server/shop';
 import { randomUUID } from 'node:crypto';
 import { DEPARTMENTS } from './goods';
-import type { Item, Shelf } from './goods/types';
-import { drawPicture } from './pictures';
+import type { Shelf } from './goods/types';
+import type { Colour } from './pictures/colours';
 import { variantsOf, type DemoVariant } from './variants';
 
 // prettier-ignore
@@ -21,6 +23,8 @@ export interface DemoProduct {
   id: string;
   title: string;
   shelf: string;
+  picture: string;
+  colours: Colour[];
   ageMinMonths: number;
   ageMaxMonths: number;
   variants: (DemoVariant & { id: string })[];
@@ -31,10 +35,6 @@ export interface Catalogue {
   goods: DemoProduct[];
 }
 
-function drawGallery({ files }: Shop, [, , , , , recipe, , ...colours]: Item): Promise<string[]> {
-  return Promise.all((colours.length > 0 ? colours : [undefined]).map((colour) => drawPicture(files, recipe, colour)));
-}
-
 async function fillShelf(
   shop: Shop,
   shelf: Shelf,
@@ -42,29 +42,28 @@ async function fillShelf(
   code: number,
   storeIds: string[],
 ): Promise<DemoProduct[]> {
-  const goods = await Promise.all(
-    shelf.items.map(async (item, place) => {
-      const [title, brand, , ageMinMonths, ageMaxMonths, , about] = item;
-      const id = randomUUID();
-      return {
-        id,
-        categoryId,
-        title,
-        brand,
-        ageMinMonths,
-        ageMaxMonths,
-        shelf: shelf.title,
-        description: shelf.care ? `${about}\n\n${shelf.care}` : about,
-        photos: await drawGallery(shop, item),
-        variants: variantsOf(item, shelf, storeIds).map((variant, index) => ({
-          ...variant,
-          id: randomUUID(),
-          productId: id,
-          sku: `${code + place}-${index + 1}`,
-        })),
-      };
-    }),
-  );
+  const goods = shelf.items.map((item, place) => {
+    const [title, brand, , ageMinMonths, ageMaxMonths, picture, about, ...colours] = item;
+    const id = randomUUID();
+    return {
+      id,
+      categoryId,
+      title,
+      brand,
+      ageMinMonths,
+      ageMaxMonths,
+      shelf: shelf.title,
+      description: shelf.care ? `${about}\n\n${shelf.care}` : about,
+      picture,
+      colours,
+      variants: variantsOf(item, shelf, storeIds).map((variant, index) => ({
+        ...variant,
+        id: randomUUID(),
+        productId: id,
+        sku: `${code + place}-${index + 1}`,
+      })),
+    };
+  });
   const offers = goods.flatMap((product) => product.variants);
   await shop.db.insert(products).values(goods);
   await shop.db.insert(variants).values(offers);
@@ -76,7 +75,12 @@ async function fillShelf(
   return goods;
 }
 
-/** Adds the stores, the category tree and the goods. The caller refreshes the listing. */
+export function relist({ db, clock }: Shop, goods: DemoProduct[]): Promise<void> {
+  const ids = goods.map(({ id }) => id);
+  return transaction(db, (tx) => refreshListing(tx, ids, clock.now()));
+}
+
+/** Adds the stores, the category tree and the goods, as yet without pictures. */
 export async function loadCatalogue(shop: Shop): Promise<Catalogue> {
   const addCategory = async (category: typeof categories.$inferInsert): Promise<string> =>
     found(await shop.db.insert(categories).values(category).returning()).id;
@@ -90,5 +94,6 @@ export async function loadCatalogue(shop: Shop): Promise<Catalogue> {
       goods.push(...(await fillShelf(shop, shelf, categoryId, (sort + 11) * 1000 + place * 100, storeIds)));
     }
   }
+  await relist(shop, goods);
   return { storeIds, goods };
 }

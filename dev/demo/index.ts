@@ -2,8 +2,9 @@ import { rows, type Database, type Db } from '@lukoshko/server/db/database';
 import { sql } from 'drizzle-orm';
 import type { DevServer } from '../server/create';
 import { recall, remember } from '../server/memory';
-import { loadCatalogue } from './catalogue';
+import { loadCatalogue, relist } from './catalogue';
 import { loadContent } from './content';
+import { attachGalleries, drawGalleries } from './galleries';
 import { loadHistory } from './history';
 import { loadPromotions } from './promotions';
 
@@ -56,7 +57,10 @@ export function loadDemo(server: DevServer, onStart?: () => void): Promise<void>
     const catalogue = await loadCatalogue(shop);
     await loadContent(shop);
     await loadPromotions(shop, catalogue.goods);
-    await loadHistory(server, catalogue);
+    // Both are slow, and drawing runs on other threads.
+    const [galleries] = await Promise.all([drawGalleries(shop, catalogue.goods), loadHistory(server, catalogue)]);
+    await attachGalleries(shop, galleries);
+    await relist(shop, catalogue.goods);
     await remember(shop.db, 'demo', 'loaded');
   });
 }

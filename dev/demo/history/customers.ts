@@ -20,8 +20,8 @@ const CUSTOMERS: Row[] = [
   ['Татьяна', 'Лиза', 'f', 140, 4, 'placed'],
 ];
 const STREETS = ['ул. Лесная', 'ул. Пушкина', 'ул. Школьная', 'ул. Гагарина', 'ул. Заречная'];
-const ORDERS_EACH = 5;
-const DAYS_BETWEEN_ORDERS = 6;
+const ORDERS_EACH = 4;
+const DAYS_BETWEEN_ORDERS = 7;
 
 interface Customer {
   person: Person;

@@ -1,6 +1,4 @@
 import { STAFF_ROLES } from '@lukoshko/core';
-import { refreshListing } from '@lukoshko/server/api/listing/refresh';
-import { transaction } from '@lukoshko/server/db/database';
 import type { DevServer } from '../../server/create';
 import type { Catalogue } from '../catalogue';
 import { otherCustomers } from './customers';
@@ -18,8 +16,6 @@ export async function loadHistory(server: DevServer, catalogue: Catalogue): Prom
   const { shop, outbox } = server;
   const today = shop.today();
   const timeline = setClockBack(server, HISTORY_DAYS);
-  const productIds = catalogue.goods.map(({ id }) => id);
-  await transaction(shop.db, (tx) => refreshListing(tx, productIds, shop.clock.now()));
 
   const staff = {} as Stage['staff'];
   for (const role of STAFF_ROLES) staff[role] = await hire(server, role);

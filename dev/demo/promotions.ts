@@ -8,7 +8,7 @@ import { drawPicture } from './pictures';
 
 // prettier-ignore
 const DEALS = [
-  { title: 'Первый прикорм', subtitle: 'Посуда, пюре и каши до −25%', picture: 'bowl-with-spoon:sky', ages: [4, 18], percent: 25, daysLeft: 3, shelves: ['Пюре, каши и перекусы', 'Посуда и стульчики'] },
+  { title: 'Первый прикорм', subtitle: 'Посуда и каши до −25%', picture: 'bowl-with-spoon:sky', ages: [4, 18], percent: 25, daysLeft: 3, shelves: ['Пюре, каши и перекусы', 'Посуда и стульчики'] },
   { title: 'Купание в радость', subtitle: 'Игрушки для ванны до −20%', picture: 'rubber-duck', ages: [0, 36], percent: 20, daysLeft: 12, shelves: ['Игрушки для воды'] },
   { title: 'Встречаем малыша', subtitle: 'Кроватки и комоды до −15%', picture: 'cot:sand', ages: [0, 5], percent: 15, daysLeft: 45, shelves: ['Мебель'] },
   { title: 'Большой гараж', subtitle: 'Машинки и вертолёты до −20%', picture: 'fire-engine', ages: [37, 96], percent: 20, daysLeft: 9, shelves: ['Машинки и роботы'] },
@@ -32,7 +32,7 @@ export async function loadPromotions({ db, files, clock, today }: Shop, goods: D
 
   for (const { title, subtitle, picture, ages, percent, daysLeft, shelves } of DEALS) {
     const [ageMinMonths, ageMaxMonths] = ages;
-    const period = { startsAt: later(clock.now(), -4 * DAY), endsAt: later(clock.now(), daysLeft * DAY) };
+    const period = { startsAt: later(clock.now(), -4 * DAY), endsAt: later(clock.now(), (daysLeft + 0.5) * DAY) };
     const image = await drawPicture(files, picture);
     const { id: dealId } = found(
       await db

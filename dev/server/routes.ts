@@ -6,24 +6,35 @@ import { remember } from './memory';
 import { testEmployee } from './staff';
 import type { MovableClock, Outbox } from './stand-ins';
 
+const smsQuery = z.object({ phone: phone.optional() });
+const clockBody = z.object({ advanceHours: z.number().min(0).max(200_000) });
+const tokenBody = z.object({ role: z.enum(STAFF_ROLES) });
+
 /** The routes that only the dev server has. */
 export function addDevRoutes({ http, shop }: Server, outbox: Outbox, clock: MovableClock): void {
-  http.get('/dev/sms', async (request) => {
-    const wanted = z.object({ phone: phone.optional() }).parse(request.query).phone;
-    await shop.jobs.drain(shop);
-    return { items: outbox.texts.filter((sms) => !wanted || sms.phone === wanted) };
-  });
+  http.get<{ Querystring: z.output<typeof smsQuery> }>(
+    '/dev/sms',
+    { schema: { querystring: smsQuery } },
+    async ({ query }) => {
+      await shop.jobs.drain(shop);
+      return { items: outbox.texts.filter((sms) => !query.phone || sms.phone === query.phone) };
+    },
+  );
 
-  http.post('/dev/clock', async (request) => {
-    clock.advance(z.object({ advanceHours: z.number().min(0).max(200_000) }).parse(request.body).advanceHours * HOUR);
+  http.post<{ Body: z.output<typeof clockBody> }>('/dev/clock', { schema: { body: clockBody } }, async ({ body }) => {
+    clock.advance(body.advanceHours * HOUR);
     await remember(shop.db, 'clockOffset', clock.offset());
     await shop.jobs.runChores(shop);
     await shop.jobs.drain(shop);
     return { now: clock.now() };
   });
 
-  http.post('/dev/staff-token', async (request) => {
-    const { id } = await testEmployee(shop.db, z.object({ role: z.enum(STAFF_ROLES) }).parse(request.body).role);
-    return openSession(shop, shop.db, { staffId: id });
-  });
+  http.post<{ Body: z.output<typeof tokenBody> }>(
+    '/dev/staff-token',
+    { schema: { body: tokenBody } },
+    async ({ body }) => {
+      const { id } = await testEmployee(shop.db, body.role);
+      return openSession(shop, shop.db, { staffId: id });
+    },
+  );
 }

@@ -21,7 +21,7 @@ async function openServer() {
   const server = await createDevServer(
     serverSettings.parse({ ...DEV_SETTINGS, DATABASE_URL, FILES_FOLDER, LOG_LEVEL: 'error' }),
   );
-  const url = await server.http.listen({ host: '127.0.0.1' });
+  const url = await server.http.listen({ host: '127.0.0.1', port: 0 });
   const sql = async (...query) => (await server.shop.db.$client.query(...query)).rows;
   const close = () =>
     server

@@ -20,6 +20,7 @@ const CUSTOMERS: Row[] = [
   ['Татьяна', 'Лиза', 'f', 140, 4, 'placed'],
 ];
 const STREETS = ['ул. Лесная', 'ул. Пушкина', 'ул. Школьная', 'ул. Гагарина', 'ул. Заречная'];
+const BESTSELLERS = /Мишка Тоша|Пирамидка|«Лисёнок»|«Стриж»|Пожарная машина|Самокат/;
 const ORDERS_EACH = 4;
 const DAYS_BETWEEN_ORDERS = 7;
 
@@ -45,10 +46,10 @@ function basket(
         ageMonths <= ageMaxMonths &&
         found(variants).levels.some(([place, units]) => place === location && units > 5),
     );
-    const product = luck.pick(suitable);
-    const { id, price } = found(product.variants);
+    const hits = suitable.filter(({ title }) => BESTSELLERS.test(title));
+    const product = luck.pick(hits.length > 0 && luck.chance(0.3) ? hits : suitable);
     bought.add(product.id);
-    return { variantId: id, qty: price < 200_00 && location === ONLINE ? 3 : 1 };
+    return { variantId: found(product.variants).id, qty: 1 };
   });
 }
 

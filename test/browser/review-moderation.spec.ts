@@ -1,9 +1,9 @@
-import AxeBuilder from '@axe-core/playwright';
 import { addProduct } from '../support/goods';
 import { byId } from '../support/loyalty';
 import { buy, deliver, line } from '../support/orders';
 import { addEmployee, addShopper } from '../support/people';
 import { button, expect, test } from './support/fixtures';
+import { expectAccessible } from './support/office-forms';
 
 test('support publishes one review, and rejects another that was edited meanwhile', async ({ shop, office }) => {
   const anna = await addShopper(shop);
@@ -16,8 +16,7 @@ test('support publishes one review, and rejects another that was edited meanwhil
   const page = await office(await addEmployee(shop, 'support'), '/reviews');
   const rowOf = ({ title }) => page.getByRole('row', { name: title });
   await expect(rowOf(pram).getByRole('img', { name: 'Оценка 3 из 5' })).toBeVisible();
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+  await expectAccessible(page);
 
   await button(rowOf(bear), 'Опубликовать').click();
   await expect(rowOf(bear)).toBeHidden();

@@ -14,7 +14,7 @@ test('a manager adds a store, a category and a product with a photo', async ({ s
     Город: 'Пермь',
     Адрес: 'ул. Мира, 1',
     'Часы работы': '10–21',
-    Широта: '58,0105',
+    Широта: '58.0105',
   });
   await field(page, 'Долгота').pressSequentially('56.0502');
   await save(page);

@@ -32,6 +32,12 @@ export function LongTextField(props: Named<TextareaProps>): ReactNode {
   return <Textarea autosize minRows={3} maxRows={20} {...props} {...field} value={field.value ?? ''} />;
 }
 
+/** Mantine drops the point of a pasted number, so «3490.50» would become 349 050. */
+function pointToComma(input: HTMLInputElement): void {
+  const point = input.value.indexOf('.');
+  if (point >= 0) input.setRangeText(',', point, point + 1);
+}
+
 /** Holds a number, or null when empty. `scale` is how many stored units make one that is shown. */
 export function NumberField({ scale, ...props }: Named<NumberInputProps> & { scale?: number }): ReactNode {
   const field = useField(props.name);
@@ -47,6 +53,7 @@ export function NumberField({ scale, ...props }: Named<NumberInputProps> & { sca
     <NumberInput
       hideControls
       decimalSeparator=","
+      onInput={({ currentTarget }) => pointToComma(currentTarget)}
       {...props}
       {...field}
       value={Object.is(stored(typed), value) ? typed : shown}

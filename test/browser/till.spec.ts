@@ -84,6 +84,7 @@ test('a scan into the wrong field spoils nothing; a code by SMS and a gift card 
   await page.getByLabel('Подарочная карта').clear();
   await enter('Подарочная карта', gift.code);
   await expect(tallyOf(page, 'К оплате')).toContainText('1 000,50 ₽');
+  await expect(page.getByLabel('Подарочная карта')).toHaveCSS('-webkit-text-security', 'disc');
   await button(page, 'Провести чек').click();
   await expect(tallyOf(page, 'Чек № 1 проведён')).toContainText('1 000,50 ₽');
   expect(await anna.api.getCard()).toMatchObject({ balance: 0, pending: 50 });

@@ -71,6 +71,8 @@ function SaleFields({ sale }: { sale: SaleDraft }): ReactNode {
           name="giftCardCode"
           label="Подарочная карта"
           placeholder="Код, если есть"
+          // An accepted code is money, so it doesn't stay on the screen.
+          styles={{ input: { WebkitTextSecurity: giftBalance.isSuccess ? 'disc' : 'none' } }}
           rightSectionWidth={110}
           rightSection={
             giftBalance.isSuccess && (

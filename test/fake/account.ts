@@ -1,4 +1,4 @@
-import { ageInMonths, birthDateFault, Refusal, utcDate, withCheckDigit } from '@lukoshko/core';
+import { ageInMonths, birthDateFault, later, MINUTE, Refusal, utcDate, withCheckDigit } from '@lukoshko/core';
 import { randomInt, randomUUID } from 'node:crypto';
 import { add, byId, page, remove } from './records';
 
@@ -51,6 +51,7 @@ export function account(state) {
     getMe: () => profile,
     updateMe: ({ body }) => Object.assign(profile, body),
     getCard: () => state.card,
+    createSpendCode: () => ({ code: String(randomInt(100_000, 1_000_000)), expiresAt: later(new Date(), 5 * MINUTE) }),
     getCardHistory: () => page([...state.statement].reverse()),
 
     listChildren: () => page(state.children),

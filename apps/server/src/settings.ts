@@ -20,7 +20,7 @@ const commaList = z
 /** What every entry needs, the operator's commands included. .env.example describes each setting. */
 export const shopSettings = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
-  DATABASE_POOL: count(10),
+  DATABASE_POOL: z.coerce.number().int().min(4, 'must be at least 4').default(10),
   FILES_FOLDER: z.string().default('.data/files'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
   SHOP_TIME_ZONE: z

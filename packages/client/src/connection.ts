@@ -1,4 +1,4 @@
-import { authRoutes, isRefusal, mayCall, Refusal, takesToken, type TokenPair } from '@lukoshko/core';
+import { authRoutes, isOutage, isRefusal, mayCall, Refusal, takesToken, type TokenPair } from '@lukoshko/core';
 import type { Send } from './api';
 import { exchange } from './http';
 
@@ -55,7 +55,7 @@ export function connect(baseUrl: string, vault: TokenVault): Connection {
       emit('reached');
       return answer;
     } catch (error) {
-      emit(isRefusal(error, 'offline', 'unavailable') ? 'unreachable' : 'reached');
+      emit(isOutage(error) && !isRefusal(error, 'sms_unavailable', 'mail_unavailable') ? 'unreachable' : 'reached');
       throw error;
     }
   }

@@ -14,7 +14,6 @@ export type Tx = NodePgDatabase & { $client: pg.PoolClient };
 export type Db = NodePgDatabase & { $client: pg.Pool | pg.PoolClient };
 
 const casing = 'snake_case';
-const MIGRATION_LOCK = 1;
 const DEADLOCK_TRIES = 3;
 
 export async function openDatabase(
@@ -35,15 +34,20 @@ export async function openDatabase(
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database connection lost')));
 
-  const client = await pool.connect();
+  const db = drizzle(pool, { casing });
+  await inTurn(db, 'migrations', (own) => migrate(own, { migrationsFolder: MIGRATIONS_FOLDER }));
+  return db;
+}
+
+/** Makes processes that start together take turns at a named piece of work. It is given the lock's own connection. */
+export async function inTurn(db: Database, name: string, act: (own: Db) => Promise<void>): Promise<void> {
+  const client = await db.$client.connect();
   try {
-    // Several processes may start at once.
-    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_FOLDER });
+    await client.query('select pg_advisory_lock(hashtext($1))', [name]);
+    await act(drizzle(client, { casing }));
   } finally {
     client.release(true);
   }
-  return drizzle(pool, { casing });
 }
 
 const onConnection = new WeakMap<pg.PoolClient, Tx>();

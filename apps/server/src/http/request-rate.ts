@@ -3,6 +3,9 @@ import type { FastifyInstance } from 'fastify';
 import { countAttempts } from '../api/auth/attempts';
 import type { Shop } from '../shop';
 
+/** How long a process trusts what it last learnt of an address. */
+const MEMORY_SECONDS = 10;
+
 /**
  * Limits requests from one address, across all processes. The count lives in the database, and each process adds to
  * it in batches of a fiftieth of the limit, so that most requests cost no query.
@@ -11,19 +14,17 @@ export function limitRequestRate(shop: Shop, http: FastifyInstance): void {
   const limit = shop.settings.REQUESTS_PER_MINUTE;
   const batch = Math.ceil(limit / 50);
   const tallies = new Map<string, { seen: number; refused: boolean }>();
-  let currentMinute = 0;
+  const forgetting = setInterval(() => tallies.clear(), MEMORY_SECONDS * 1000);
+  http.addHook('onClose', async () => clearInterval(forgetting));
 
   http.addHook('onRequest', async ({ ip }, reply) => {
-    const minute = Math.floor(shop.clock.now().getTime() / MINUTE);
-    if (minute !== currentMinute) tallies.clear();
-    currentMinute = minute;
     const tally = tallies.get(ip) ?? { seen: 0, refused: false };
     tallies.set(ip, tally);
     tally.seen += 1;
     if (
       !tally.refused &&
       tally.seen % batch === 0 &&
-      (await countAttempts(shop, `requests:${ip}:${minute}`, MINUTE, batch)) > limit
+      (await countAttempts(shop, `requests:${ip}`, MINUTE, batch)) > limit
     ) {
       tally.refused = true;
     }

@@ -1,6 +1,6 @@
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
-import type { Database, Db } from '../db/database';
+import { inTurn, type Database, type Db } from '../db/database';
 import type { Shop } from '../shop';
 
 /** Work done after a request, and tried again until it succeeds. Its data holds ids alone: never a phone or a code. */
@@ -46,10 +46,15 @@ export async function openJobs(db: Database, domains: Background[], log: Logger)
   const jobs = [chores, ...domains.flatMap((domain) => domain.jobs ?? [])];
   const boss = new PgBoss({ db: through(db), maintenanceIntervalSeconds: 30 });
   boss.on('error', (err) => log.warn({ err }, 'job queue fault'));
-  await boss.start();
-  for (const { name, timeoutSeconds = 60 } of jobs)
-    await boss.createQueue(name, { name, expireInSeconds: timeoutSeconds });
-  await boss.schedule(chores.name, '* * * * *');
+  // Two processes creating the same queues would deadlock.
+  await inTurn(db, 'queues', async () => {
+    await boss.start();
+    for (const { name, timeoutSeconds = 60 } of jobs)
+      await boss.createQueue(name, { name, expireInSeconds: timeoutSeconds });
+    await boss.schedule(chores.name, '* * * * *');
+  });
+  // What came due while no server ran needn't wait for the next minute.
+  await boss.send(chores.name, {});
 
   // pg-boss's own workers don't await their bookkeeping, so a cut connection there would end the process.
   async function empty(shop: Shop, job: Job<object>): Promise<void> {

@@ -28,21 +28,26 @@ export function BonusSlider({ checkout: { pricing, balance, choose } }: { checko
         </Txt>
       </View>
       {maxBonus > 0 && (
-        <Slider
-          aria-label="Списать бонусы"
-          aria-valuemin={0}
-          aria-valuemax={maxBonus}
-          aria-valuenow={bonusSpent}
-          maximumValue={maxBonus}
-          step={1}
-          tapToSeek
-          value={bonusSpent}
-          onValueChange={(bonuses) => choose({ bonusWanted: Math.round(bonuses) })}
-          minimumTrackTintColor={palette.primary.fill}
-          maximumTrackTintColor={palette.outline}
-          thumbTintColor={palette.primary.text}
-          style={{ height: 44 }}
-        />
+        <View className="justify-center">
+          <View className="absolute inset-x-1 h-2 rounded-full bg-white">
+            <View className="h-2 rounded-full bg-primary-fill" style={{ width: `${(100 * bonusSpent) / maxBonus}%` }} />
+          </View>
+          <Slider
+            aria-label="Списать бонусы"
+            aria-valuemin={0}
+            aria-valuemax={maxBonus}
+            aria-valuenow={bonusSpent}
+            maximumValue={maxBonus}
+            step={1}
+            tapToSeek
+            value={bonusSpent}
+            onValueChange={(bonuses) => choose({ bonusWanted: Math.round(bonuses) })}
+            minimumTrackTintColor="transparent"
+            maximumTrackTintColor="transparent"
+            thumbTintColor={palette.primary.text}
+            style={{ height: 44 }}
+          />
+        </View>
       )}
       <Txt kind="caption" tone="neutral">
         {explainLimit(pricing, balance)}

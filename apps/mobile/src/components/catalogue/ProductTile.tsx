@@ -10,6 +10,9 @@ import { Price } from './Price';
 
 const open = ({ id }: Tile): void => router.push(`/product/${id}`);
 
+/** So that «80 г» doesn't break across lines. */
+const keepUnits = (title: string): string => title.replace(/(\d) (?=[а-я]{1,3}(\.|$))/g, '$1\u00a0');
+
 /** Adds the product, or opens it when there is a size or a colour to choose. */
 function AddButton({ tile }: { tile: Tile }): ReactNode {
   const { id: productId, soleVariantId: variantId, title, photo, price } = tile;
@@ -52,7 +55,7 @@ export const ProductTile = memo(function ProductTile({ tile }: { tile: Tile }): 
         <View className="grow gap-0.5 px-3 pt-2">
           <Price price={tile.price} oldPrice={tile.oldPrice} from={tile.priceVaries} />
           <Txt kind="caption" tone="neutral" numberOfLines={3}>
-            {tile.title}
+            {keepUnits(tile.title)}
           </Txt>
         </View>
         <View className="min-h-11 flex-row items-center gap-1 pb-2 pl-3 pr-11">

@@ -44,7 +44,7 @@ export function Button({
       {...rest}
     >
       {busy ? <ActivityIndicator aria-hidden color={color} /> : glyph && <Glyph name={glyph} size={20} color={color} />}
-      <Txt kind={small ? 'label' : 'strong'} className="shrink text-center" style={{ color }}>
+      <Txt kind={small ? 'control' : 'strong'} className="shrink text-center" style={{ color }}>
         {title}
       </Txt>
     </Tap>

@@ -28,7 +28,7 @@ export function Chip({ title, chosen = false, glyph, role = 'radio', disabled, c
     >
       {glyph && <Glyph name={glyph} size={18} color={color} />}
       <Txt
-        kind="label"
+        kind="control"
         numberOfLines={1}
         className={`shrink ${disabled ? 'line-through' : ''}`}
         style={{ color: disabled ? palette.caption : color }}

@@ -9,6 +9,7 @@ const KINDS = {
   strong: { font: 'text-base font-bold leading-5', color: palette.ink },
   body: { font: 'text-base', color: palette.neutral.text },
   label: { font: 'text-sm font-medium', color: palette.neutral.text },
+  control: { font: 'text-sm font-bold', color: palette.neutral.text },
   caption: { font: 'text-sm', color: palette.caption },
   tiny: { font: 'text-xs font-bold', color: palette.caption },
 };

@@ -22,7 +22,7 @@ export function StoreMap({ stores, city, onOpen }: StoreMapProps): ReactNode {
       zoomSnap: 0.25,
     });
     view.fitBounds(latLngBounds(stores.filter((store) => !city || store.city === city)), {
-      padding: [48, 48],
+      padding: [72, 48],
       maxZoom: 14,
     });
     if (appConfig.mapTilesUrl) tileLayer(appConfig.mapTilesUrl).addTo(view);

@@ -45,7 +45,7 @@ async function giftIdeas(
       .slice(0, SHOWN.wishes),
     birthdays: children
       .map(({ id, name, birthDate }) => ({ childId: id, name, ...nextBirthday(birthDate, shop.today()) }))
-      .filter(({ inDays }) => inDays <= BIRTHDAY_NOTICE_DAYS),
+      .filter(({ childId, inDays }) => ofRelatives.has(childId) && inDays <= BIRTHDAY_NOTICE_DAYS),
   };
 }
 

@@ -5,7 +5,7 @@ import { createLog } from '@lukoshko/server/runtime/log';
 import { once } from 'node:events';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import WebSocket from 'ws';
-import { goOnline, supportRoomOf } from '../support/chat';
+import { addCommunityRoom, goOnline, supportRoomOf } from '../support/chat';
 import { addProduct, addStore } from '../support/goods';
 import { buy, line, moveTo } from '../support/orders';
 import { outcome, tally } from '../support/outcomes';
@@ -88,6 +88,15 @@ describe('a socket', () => {
     const anna = await addShopper(shop);
     for (let sockets = 0; sockets < 20; sockets += 1) await bareSocket(anna);
     expect(await refusalOf(address(anna.tokens.accessToken))).toContain('429');
+  });
+
+  test('shares one read of a message with every other socket of the process', async () => {
+    const [anna, vera, room] = [await online(addShopper(shop)), await addShopper(shop), await addCommunityRoom(shop)];
+    const wires = await Promise.all(Array.from({ length: 15 }, () => bareSocket(vera)));
+    const query = vi.spyOn(shop.db.$client, 'query');
+    await Promise.all([...wires.map((wire) => once(wire, 'message')), anna.say(room, 'Всем привет')]);
+    expect(query.mock.calls.filter(([{ text }]) => text?.includes('from chat_messages'))).toHaveLength(1);
+    query.mockRestore();
   });
 
   test('closes when its session ends', async () => {

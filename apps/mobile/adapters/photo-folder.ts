@@ -11,6 +11,8 @@ export const photoFolder: PhotoFolder = {
     const file = new File((await shrinkPhoto(photo)).uri);
     folder().create({ idempotent: true });
     file.move(folder());
+    // The camera and the picker leave their own copy in the cache, location and all.
+    if (photo.uri.startsWith(Paths.cache.uri)) new File(photo.uri).delete();
     return file.name;
   },
   uriOf,

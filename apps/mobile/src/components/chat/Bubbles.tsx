@@ -89,7 +89,6 @@ export const StoredBubble = memo(function StoredBubble({ message, mine, named, o
             glyph="more-horiz"
             ground="none"
             color={palette.outline}
-            className="-mr-11"
             label={`Действия с сообщением: ${senderName}`}
             onPress={() => onMenu(message)}
           />

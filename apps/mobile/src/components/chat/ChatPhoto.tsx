@@ -2,16 +2,20 @@ import { photoIdOf } from '@lukoshko/core';
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { palette } from '@/constants/theme';
 import { useChatPhoto } from '@/hooks/chat-photos';
 import { useServices } from '@/providers/services';
 import { Glyph, Tap } from '../common';
 
-const IN_BUBBLE = 216;
+/** In a bubble, a photo takes this share of the screen's width. */
+const SHARE = 0.55;
+const WIDEST = 280;
 
 /** Very tall and very wide photos are cropped here, and seen whole on a tap. */
-function PhotoFrame({ uri, ratio, width = IN_BUBBLE }: { uri?: string; ratio: number; width?: number }): ReactNode {
+function PhotoFrame({ uri, ratio, side }: { uri?: string; ratio: number; side?: number }): ReactNode {
+  const inBubble = Math.min(useWindowDimensions().width * SHARE, WIDEST);
+  const width = side ?? inBubble;
   return (
     <View
       className="my-1 items-center justify-center overflow-hidden rounded-xl bg-line"
@@ -26,7 +30,7 @@ function PhotoFrame({ uri, ratio, width = IN_BUBBLE }: { uri?: string; ratio: nu
 }
 
 /** A photo that is still on the phone. */
-export function KeptPhoto({ name, ...size }: { name: string; ratio: number; width?: number }): ReactNode {
+export function KeptPhoto({ name, ...size }: { name: string; ratio: number; side?: number }): ReactNode {
   return <PhotoFrame uri={useServices().photoFolder.uriOf(name)} {...size} />;
 }
 

@@ -23,7 +23,7 @@ export function Composer({ to, mutedUntil }: { to: RoomAddress; mutedUntil?: str
     <View className="gap-2 border-t border-neutral-tint px-3 pt-2" style={{ paddingBottom }}>
       {photo && (
         <View className="flex-row items-center gap-3 pl-1">
-          <KeptPhoto name={photo.name} ratio={1} width={56} />
+          <KeptPhoto name={photo.name} ratio={1} side={56} />
           <Txt kind="caption" className="flex-1">
             Фото готово. Можно добавить подпись.
           </Txt>

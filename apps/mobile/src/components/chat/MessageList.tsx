@@ -76,6 +76,8 @@ export function MessageList({ messages, unsent, older, onMenu }: Props): ReactNo
       flatListProps={{
         contentContainerStyle: CONTENT,
         initialNumToRender: 20,
+        // A new message mustn't move what she has scrolled back to read.
+        maintainVisibleContentPosition: { minIndexForVisible: 0, autoscrollToTopThreshold: 80 },
         keyboardShouldPersistTaps: 'handled',
         ListFooterComponent: older && (
           <Button look="link" small title="Показать раньше" busy={older.isPending} onPress={loadOlder} />

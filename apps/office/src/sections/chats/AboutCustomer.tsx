@@ -1,5 +1,5 @@
-import { formatMoney, formatPhone } from '@lukoshko/core';
-import { Anchor, Group, Stack, Text, Title } from '@mantine/core';
+import { formatBonuses, formatCardNumber, formatMoney, formatPhone, palette } from '@lukoshko/core';
+import { Anchor, Box, Group, Stack, Text, Title } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
@@ -7,7 +7,6 @@ import { api } from '../../api/connection';
 import { useLive } from '../../api/live';
 import { formatMoment } from '../../kit/formats';
 import { Loaded } from '../../kit/Loaded';
-import { CardTally } from '../customers/CardTally';
 import { StatusBadge } from '../orders/StatusBadge';
 import { CONVERSATIONS } from './ConversationQueue';
 
@@ -26,7 +25,13 @@ export function AboutCustomer({ roomId }: { roomId: string }): ReactNode {
           <Anchor component={Link} to={`/customers/${id}`} fw={700}>
             {formatPhone(phone)}
           </Anchor>
-          <CardTally card={card} />
+          <Box bg={palette.bonus.tint} p="sm" bdrs="md">
+            <Text size="xs">Карта {formatCardNumber(card.number)}</Text>
+            <Text fw={700} size="lg">
+              {formatBonuses(card.balance)}
+            </Text>
+            {card.pending > 0 && <Text size="xs">Ещё {formatBonuses(card.pending)} в ожидании</Text>}
+          </Box>
           <Title order={3} size="h6">
             {orders.length > 0 ? 'Последние заказы' : 'Заказов пока нет'}
           </Title>

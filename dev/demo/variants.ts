@@ -10,6 +10,9 @@ const SCALES = {
   foot: { 16: 0, 17: 4, 18: 7, 19: 10, 20: 13, 21: 16, 22: 20, 23: 24, 24: 30, 25: 36, 26: 42, 27: 48, 28: 56, 29: 64, 30: 72, 31: 84, 32: 96, 33: 108, 34: 120, 35: 132, 36: 144, 37: 156, 38: 168 },
 };
 
+const ONLY_IN_STORES = /Вездеход|Комод|Кукольный домик|Велосипед|Телескоп|Тюбинг/;
+const SOLD_OUT = /Щенок интерактивный|Ролики/;
+
 export interface DemoVariant {
   attributes: Attributes;
   price: number;
@@ -32,14 +35,14 @@ export function variantsOf(item: Item, shelf: Shelf, storeIds: string[]): DemoVa
   const sizes: Attributes[] = shelf.sizes ? sizesFor(shelf.sizes, from, to).map((size) => ({ Размер: size })) : [{}];
   const dyes: Attributes[] = colours.length > 0 ? colours.map((colour) => ({ Цвет: COLOURS[colour].title })) : [{}];
   const oldPrice = roubles > 400 && chance(0.2) ? (Math.ceil((roubles * 1.2) / 100) * 100 - 10) * 100 : null;
-  const onlyInStores = roubles > 2000 && !shelf.sizes && chance(0.15);
+  const onlyInStores = ONLY_IN_STORES.test(title);
   const stockists = storeIds.filter((_, index) => index === 0 || chance(0.65));
 
   return dyes.flatMap((dye, dyeIndex) =>
     sizes.flatMap((size): DemoVariant[] => {
       // The first colour is the one on the tile, so it has no gaps.
       if (dyeIndex > 0 && shelf.sizes && chance(0.15)) return [];
-      const soldOut = dyeIndex > 0 && chance(0.15);
+      const soldOut = SOLD_OUT.test(title) || (dyeIndex > 0 && chance(0.15));
       const levels = stockists.map((id): [string, number] => [id, soldOut ? 0 : between(dyeIndex > 0 ? 0 : 3, 9)]);
       levels.push(['online', soldOut || onlyInStores ? 0 : between(20, 80)]);
       return [{ attributes: { ...size, ...dye }, price: roubles * 100, oldPrice, levels }];

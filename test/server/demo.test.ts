@@ -64,6 +64,12 @@ test('the demo has a full catalogue with pictures, and loads once', async () => 
     { stores: 5, cities: 3 },
   ]);
   expect(await count(`products where photos = '{}'`)).toBe(0);
+  const lacking = (where) =>
+    count(
+      `products where id not in (select product_id from variants v join stock on variant_id = v.id where ${where})`,
+    );
+  expect(await lacking('on_hand > 0')).toBe(2);
+  expect(await lacking(`on_hand > 0 and location = 'online'`)).toBe(8);
   expect(await count('order_lines where photo is null')).toBe(0);
   expect(await count('products where rating_count > 0')).toBeGreaterThan(90);
   expect(await count(`promo_codes where valid_to < '${shop.today()}'`)).toBe(1);

@@ -4,7 +4,7 @@ import { popularTiles } from '@lukoshko/server/api/listing/queries';
 import { refreshListing } from '@lukoshko/server/api/listing/refresh';
 import { transaction } from '@lukoshko/server/db/database';
 import fc from 'fast-check';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { addCategory, addProduct, insert } from '../support/goods';
 import { buy, line } from '../support/orders';
 import { outcome } from '../support/outcomes';
@@ -231,6 +231,17 @@ test('a slow transaction shows once it commits, though later ones showed before 
     expect(await range()).toEqual({ min: 100_00, max: 300_00 });
   });
   expect(await range()).toEqual({ min: 50_00, max: 300_00 });
+});
+
+test('a second process sees the same goods, also rows restored from another server', async () => {
+  const { products, categoryId } = await shelf({ price: 100_00 });
+  await shop.sql('update listing set changed_by = 1e15 where product_id = $1', [products[0].id]);
+  const second = await openShop({ DATABASE_URL: shop.settings.DATABASE_URL });
+  onTestFinished(() => second.close());
+  const highest = async () => (await second.guest.listProducts({ query: { categoryId } })).facets.price?.max;
+  expect(await highest()).toBe(100_00);
+  await change(products[0], 'update variants set price = 20000 where product_id = $1');
+  expect(await highest()).toBe(200_00);
 });
 
 test('a deleted product leaves the counts', async () => {

@@ -1,6 +1,7 @@
 import type { Category, Product, Variant } from '@lukoshko/core';
 import { sql } from 'drizzle-orm';
-import { array, rows, type Db } from '../../db/database';
+import { anyId } from '../../db/any-id';
+import { rows, type Db } from '../../db/database';
 import { found } from '../../db/errors';
 import { isOnSale, offerOf, offersOf, priced, type RawOffer } from './offers';
 
@@ -40,7 +41,7 @@ export async function offersById(db: Db, variantIds: string[], now: Date): Promi
   const matches = await rows<{ offer: RawOffer; title: string; photo: string | null; onSale: boolean }>(
     db,
     sql`select ${offerOf(now)} as offer, p.title, p.photos[1] as photo, ${isOnSale} as "onSale"
-        from variants v join products p on p.id = v.product_id where v.id = any(${array(variantIds)})`,
+        from variants v join products p on p.id = v.product_id where v.id = ${anyId(variantIds)}`,
   );
   return new Map(
     matches.map(({ offer, title, photo, onSale }) => {

@@ -1,6 +1,7 @@
 import type { Category } from '@lukoshko/core';
 import { sql, type SQL } from 'drizzle-orm';
-import { array, rows, type Database } from '../../db/database';
+import { anyId } from '../../db/any-id';
+import { rows, type Database } from '../../db/database';
 import { found } from '../../db/errors';
 import type { Shop } from '../../shop';
 import { patternOf, type SynonymRule } from '../search/readings';
@@ -10,7 +11,7 @@ import { Goods, type ListedProduct } from './goods';
 import { refreshFound } from './refresh';
 import { CategoryTree } from './tree';
 
-// Counting the facets of a large category in SQL takes a hundred times longer than in memory. So each process keeps
+// Counting the facets of a large category in SQL reads every variant in it on every request. So each process keeps
 // a copy of what filters need, and before every use asks the database what has been committed since it last asked.
 // The copy is never older than the request that reads it, and it needs neither a time limit nor a notification.
 
@@ -23,27 +24,32 @@ type Source = Pick<Shop, 'db' | 'clock'>;
 interface News {
   snapshot: string;
   changedIds: string[];
+  hasNewTexts: boolean;
   hasStalePrices: boolean | null;
   /** Differs after any change of a category or a synonym, and after a product is deleted. */
   stamp: string;
 }
 
+/** `offset 0` keeps it one index probe for each range, which is nearly always empty. */
+const changedIn = (table: string): SQL =>
+  sql.raw(`select product_id from unseen,
+           lateral (select product_id from ${table} where changed_by >= since and changed_by < until offset 0) changed`);
+
 function newsSince(snapshot: string, now: Date): SQL {
+  // The first reading takes every row: those restored from a dump carry another server's transaction numbers.
+  const atLeast = snapshot === NOTHING_SEEN ? Number.MAX_SAFE_INTEGER : 0;
   // `unseen` has the transactions that have ended since the snapshot: those begun after it, and those then under way.
   return sql`
     with snapshots as materialized (select ${snapshot}::pg_snapshot as seen, pg_current_snapshot() as fresh),
     unseen (since, until) as (
-      select pg_snapshot_xmax(seen)::text::bigint, pg_snapshot_xmax(fresh)::text::bigint from snapshots
+      select pg_snapshot_xmax(seen)::text::bigint, greatest(pg_snapshot_xmax(fresh)::text::bigint, ${atLeast}) from snapshots
       union all
       select xid::text::bigint, xid::text::bigint + 1
       from snapshots, pg_snapshot_xip(seen) xid where pg_visible_in_snapshot(xid, fresh)
     )
     select fresh::text as snapshot,
-           to_json(array(select product_id from unseen, lateral (
-             (select product_id from listing where changed_by >= since and changed_by < until offset 0)
-             union all
-             (select product_id from popularity where changed_by >= since and changed_by < until offset 0)
-           ) changed)) as "changedIds",
+           to_json(array(${changedIn('listing')} union all ${changedIn('popularity')})) as "changedIds",
+           array(${changedIn('search_texts')}) <> '{}' as "hasNewTexts",
            (select min(stale_at) from listing) <= ${now} as "hasStalePrices",
            md5(concat(array(select xmin from categories), array(select xmin from synonyms),
                       (select count(*) from search_texts where product_id is null))) as stamp
@@ -71,7 +77,7 @@ export class Mirror {
   }
 
   private async readNews(db: Database, now: Date): Promise<void> {
-    const { snapshot, stamp, changedIds, hasStalePrices } = found(
+    const { snapshot, stamp, changedIds, hasNewTexts, hasStalePrices } = found(
       await rows<News>(db, newsSince(this.seen.snapshot, now)),
     );
     if (hasStalePrices) {
@@ -81,6 +87,7 @@ export class Mirror {
     }
     const ids = [...new Set(changedIds)];
     for (let start = 0; start < ids.length; start += BATCH) await this.readGoods(db, ids.slice(start, start + BATCH));
+    if (hasNewTexts) this.goods.dropIndexes();
     if (stamp !== this.seen.stamp) await this.readSmallTables(db);
     this.seen = { snapshot, stamp };
   }
@@ -91,7 +98,7 @@ export class Mirror {
       sql`select json_build_object('seq', p.seq, 'onSale', l.on_sale, 'tile', l.tile, 'variants', l.variants,
                    'unitsOrdered', coalesce((select units from popularity where product_id = p.id), 0)) as product
           from listing l, lateral (select id, seq from products where id = l.product_id offset 0) p
-          where l.product_id = any(${array(ids)})`,
+          where l.product_id = ${anyId(ids)}`,
     );
     for (const { product } of listed) this.goods.put(product);
   }
@@ -114,6 +121,10 @@ export class Mirror {
 }
 
 const mirrors = new WeakMap<Database, Mirror>();
+
+export function discardMirror(db: Database): void {
+  mirrors.delete(db);
+}
 
 /** The catalogue with every change committed before this call, and with the prices of this instant. */
 export async function currentMirror(source: Source): Promise<Mirror> {

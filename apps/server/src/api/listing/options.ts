@@ -3,18 +3,17 @@ import { compareNaturally } from './natural-order';
 
 /** A value that a filter offers: one brand, or one value of a variant attribute. */
 export interface Option {
+  /** From 1 up. */
+  id: number;
   name: string;
   value: string;
   /** Its place among all options, in natural order. */
   place: number;
-  /** Scratch space for `Tally`. */
-  count: number;
-  countedFor: object | null;
 }
 
-/** Keeps one object for each distinct option, so that filters compare by identity. */
 export class Options {
   private readonly byKey = new Map<string, Option>();
+  readonly all: Option[] = [];
   private placed = 0;
 
   /** Takes an option as `attrFilter` spells it. */
@@ -22,44 +21,47 @@ export class Options {
     return this.byKey.get(key);
   }
 
-  intern(name: string, value: string): Option {
+  idFor(name: string, value: string): number {
     const key = attrFilter(name, value);
-    const option = this.byKey.get(key) ?? { name, value, place: 0, count: 0, countedFor: null };
+    const known = this.byKey.get(key);
+    if (known) return known.id;
+    const option = { id: this.all.length + 1, name, value, place: 0 };
     this.byKey.set(key, option);
-    return option;
+    return this.all.push(option);
   }
 
   /** Sets `place`, once for all requests, since collation is slow. */
   putInOrder(): void {
-    if (this.placed === this.byKey.size) return;
-    [...this.byKey.values()]
-      .sort((a, b) => compareNaturally(a.value, b.value))
-      .forEach((option, place) => (option.place = place));
-    this.placed = this.byKey.size;
+    if (this.placed === this.all.length) return;
+    this.all.toSorted((a, b) => compareNaturally(a.value, b.value)).forEach((option, place) => (option.place = place));
+    this.placed = this.all.length;
   }
 }
 
-/**
- * Counts products by option. The counts are kept on the options themselves, which is several times quicker than a
- * map, so a tally must be finished before anything is awaited.
- */
+/** Counts goods by option. */
 export class Tally {
-  private readonly seen: Option[] = [];
+  private readonly counts: Int32Array;
+  private readonly lastCounted: Int32Array;
 
-  /** Counts a product once, however many of its variants have the option. */
-  add(option: Option, product: object): void {
-    if (option.countedFor === product) return;
-    if (option.count === 0) this.seen.push(option);
-    option.countedFor = product;
-    option.count += 1;
+  constructor(private readonly options: Options) {
+    this.counts = new Int32Array(options.all.length + 1);
+    this.lastCounted = new Int32Array(options.all.length + 1).fill(-1);
+  }
+
+  /** Counts a good once, however many of its variants have the option. */
+  add(optionId: number, good: number): void {
+    if (this.lastCounted[optionId] === good) return;
+    this.lastCounted[optionId] = good;
+    this.counts[optionId] = (this.counts[optionId] ?? 0) + 1;
   }
 
   finish(): Map<Option, number> {
-    const counts = new Map(this.seen.map((option) => [option, option.count]));
-    for (const option of this.seen) {
-      option.count = 0;
-      option.countedFor = null;
-    }
-    return counts;
+    this.options.putInOrder();
+    const counted = new Map<Option, number>();
+    this.options.all.forEach((option, index) => {
+      const count = this.counts[index + 1];
+      if (count) counted.set(option, count);
+    });
+    return counted;
   }
 }

@@ -10,56 +10,57 @@ import { pickPage } from './order';
 import { sift } from './sift';
 import { tilesOf } from './tiles';
 
-const suitsAge = ({ ageFrom, ageTo }: Good, months: number | undefined): boolean =>
-  months === undefined || (months >= ageFrom && months <= ageTo);
-
 /** The goods that the list is about, before the filters that have facets. */
 async function scopeOf(shop: Shop, mirror: Mirror, query: ProductQuery): Promise<Matches> {
   const { q, dealId, categoryId, ageMonths, cursor } = query;
+  const { goods, tree } = mirror;
   const matches = q ? await findGoods(shop.db, mirror, q) : undefined;
-  let goods = matches?.goods;
-  if (q && goods?.length === 0 && !cursor) await recordMiss(shop, q);
+  let found = matches?.found;
+  if (q && found?.length === 0 && !cursor) await recordMiss(shop, q);
   if (dealId) {
     const dealt = await rows<{ seq: number }>(
       shop.db,
       sql`select p.seq::float8 from deal_products dp join products p on p.id = dp.product_id where dp.deal_id = ${dealId}`,
     );
-    const seqs = new Set(dealt.map(({ seq }) => seq));
-    goods = goods?.filter(({ seq }) => seqs.has(seq)) ?? mirror.goods.withSeqs([...seqs]);
+    const inDeal = new Set(goods.withSeqs(dealt.map(({ seq }) => seq)));
+    found = found?.filter((good) => inDeal.has(good)) ?? [...inDeal];
   }
   if (categoryId) {
-    const ids = mirror.tree.idsUnder(categoryId);
+    const ids = tree.idsUnder(categoryId);
     const subtree = new Set<string | null>(ids);
-    goods = goods?.filter((good) => subtree.has(good.categoryId)) ?? mirror.goods.inCategories(ids);
+    found = found?.filter((good) => subtree.has(goods.categoryOf(good))) ?? goods.inCategories(ids);
   }
-  goods ??= mirror.goods.all();
-  return { ...matches, goods: ageMonths === undefined ? goods : goods.filter((good) => suitsAge(good, ageMonths)) };
+  found ??= goods.all();
+  return {
+    ...matches,
+    found: ageMonths === undefined ? found : found.filter((good) => goods.suitsAge(good, ageMonths)),
+  };
 }
 
 export async function listProducts(shop: Shop, query: ProductQuery): Promise<ProductList> {
   const mirror = await currentMirror(shop);
-  const { goods, relevanceOf, searchedInstead = null } = await scopeOf(shop, mirror, query);
-  const { kept, facets } = sift(goods, query, mirror.goods);
-  const { items, nextCursor } = pickPage(kept, query, relevanceOf);
+  const { found, relevanceOf, searchedInstead = null } = await scopeOf(shop, mirror, query);
+  const { kept, facets } = sift(mirror.goods, found, query);
+  const { items, nextCursor } = pickPage(mirror.goods, { found: kept, relevanceOf }, query);
   return { total: kept.length, items: await tilesOf(shop.db, items), nextCursor, facets, searchedInstead };
 }
 
 /** The feed: goods in stock, the most ordered first. */
-export async function popularTiles(shop: Shop, query: PageQuery & { ageMonths?: number }): Promise<Page<Tile>> {
+export async function popularTiles(
+  shop: Shop,
+  { ageMonths, ...page }: PageQuery & { ageMonths?: number },
+): Promise<Page<Tile>> {
   const { goods } = await currentMirror(shop);
-  const { items, nextCursor } = pickPage(
-    goods.all().filter((good) => good.inStock && suitsAge(good, query.ageMonths)),
-    query,
-  );
+  const admits = (good: Good): boolean =>
+    goods.inStock.at(good) === 1 && (ageMonths === undefined || goods.suitsAge(good, ageMonths));
+  const { items, nextCursor } = pickPage(goods, { found: goods.all(), admits }, page);
   return { items: await tilesOf(shop.db, items), nextCursor };
 }
 
 /** The tiles of those of these products that are on sale, for favourites and wish lists. */
 export async function tilesById(shop: Shop, productIds: string[]): Promise<Map<string, Tile>> {
+  if (productIds.length === 0) return new Map();
+  // It reprices the listing if a deal has just begun or ended.
   await currentMirror(shop);
-  const tiles = await tilesOf(
-    shop.db,
-    productIds.map((id) => ({ id })),
-  );
-  return new Map(tiles.map((tile) => [tile.id, tile]));
+  return new Map((await tilesOf(shop.db, productIds)).map((tile) => [tile.id, tile]));
 }

@@ -1,6 +1,7 @@
 import { isAnywhere, type Tile } from '@lukoshko/core';
 import { sql, type SQL } from 'drizzle-orm';
-import { array, rows, transaction, type Database, type Tx } from '../../db/database';
+import { anyId } from '../../db/any-id';
+import { rows, transaction, type Database, type Tx } from '../../db/database';
 import { offersOf, priced, type RawOffer } from '../catalogue/offers';
 import { indexTexts, type ProductText } from '../search/texts';
 
@@ -51,9 +52,9 @@ function rowsFor({ seq, description, offers, staleAt, ...product }: Source): { l
 export async function refreshListing(tx: Tx, productIds: readonly string[], now: Date): Promise<void> {
   const sorted = [...new Set(productIds)].sort();
   for (let start = 0; start < sorted.length; start += BATCH) {
-    const ids = array(sorted.slice(start, start + BATCH));
+    const ids = anyId(sorted.slice(start, start + BATCH));
     // Locked before reading, so that of two racing changes the later sees the earlier.
-    await rows(tx, sql`select from listing where product_id = any(${ids}) order by product_id for no key update`);
+    await rows(tx, sql`select from listing where product_id = ${ids} order by product_id for no key update`);
     const sources = await rows<Source>(
       tx,
       sql`select p.id, p.seq::float8, p.category_id as "categoryId", p.title, p.brand, p.photos[1] as photo,
@@ -63,7 +64,7 @@ export async function refreshListing(tx: Tx, productIds: readonly string[], now:
                  (select min(case when d.starts_at > ${now} then d.starts_at else d.ends_at end)
                   from variants v join deal_prices dp on dp.variant_id = v.id join deals d on d.id = dp.deal_id
                   where v.product_id = p.id and d.ends_at > ${now}) as "staleAt"
-          from products p where p.id = any(${ids})`,
+          from products p where p.id = ${ids}`,
     );
     const fresh = sources.map(rowsFor);
     await rows(

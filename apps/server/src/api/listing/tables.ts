@@ -6,7 +6,7 @@ import { products } from '../catalogue/tables';
 
 const thisTransaction = sql`pg_current_xact_id()::text::bigint`;
 /** The transaction that last wrote the row, by which each process's mirror finds what is new to it. */
-const tracked = { changedBy: bigint({ mode: 'number' }).notNull().default(thisTransaction) };
+export const tracked = { changedBy: bigint({ mode: 'number' }).notNull().default(thisTransaction) };
 
 export interface ListedVariant {
   attributes: Attributes;

@@ -1,6 +1,6 @@
 import type { Category } from '@lukoshko/core';
 import { shareRoot } from '../search/readings';
-import { rootsOf } from '../search/roots';
+import { looksLikeAdjective, rootsOf } from '../search/roots';
 import { wordsOf } from '../search/words';
 
 export class CategoryTree {
@@ -30,17 +30,21 @@ export class CategoryTree {
     return [...(this.subtrees.get(id) ?? [])];
   }
 
-  /** The categories with all of these folded words in their titles. */
-  named(searched: string[], { unfinished = false } = {}): Category[] {
+  /**
+   * The categories with all of these folded words in their titles. One is named `wholly` when its title has no other
+   * noun: «обувь» names «Детская обувь» wholly, and «Одежда и обувь» in part.
+   */
+  named(searched: string[], { unfinished = false } = {}): (Category & { wholly: boolean })[] {
+    if (searched.length === 0) return [];
     const wanted = searched.map((word) => ({ word, forms: rootsOf(word) }));
+    const isCovered = (own: string): boolean =>
+      looksLikeAdjective(own) || wanted.some(({ forms }) => shareRoot(forms, rootsOf(own)));
     return this.titles
-      .filter(
-        ({ words, roots }) =>
-          wanted.length > 0 &&
-          wanted.every(
-            ({ word, forms }) => shareRoot(forms, roots) || (unfinished && words.some((own) => own.startsWith(word))),
-          ),
+      .filter(({ words, roots }) =>
+        wanted.every(
+          ({ word, forms }) => shareRoot(forms, roots) || (unfinished && words.some((own) => own.startsWith(word))),
+        ),
       )
-      .map(({ category }) => category);
+      .map(({ category, words }) => ({ ...category, wholly: words.every(isCovered) }));
   }
 }

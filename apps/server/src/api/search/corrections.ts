@@ -17,7 +17,9 @@ export function correctionsOf(text: string, vocabulary: Vocabulary, isKnown: (wo
   const makesSense = (piece: string): boolean => splitWords(piece).length > 0 && wordsOf(piece).every(isKnown);
   const fix = (piece: string): string => {
     const switched = inOtherLayout(piece);
-    return [piece, switched].find(makesSense) ?? [respell(piece), respell(switched)].find(makesSense) ?? piece;
+    if (makesSense(switched)) return switched;
+    const respelled = respell(piece);
+    return makesSense(respelled) ? respelled : ([respell(switched)].find(makesSense) ?? respelled);
   };
 
   const pieces = text.normalize('NFC').toLowerCase().split(/\s+/);
@@ -26,7 +28,14 @@ export function correctionsOf(text: string, vocabulary: Vocabulary, isKnown: (wo
   const withFixed = (chosen: string[]): string =>
     pieces.map((piece) => (chosen.includes(piece) ? fixes.get(piece) : piece)).join(' ');
   const asTyped = pieces.join(' ');
-  const attempts = [...suspects.map((piece) => withFixed([piece])), withFixed(suspects), inOtherLayout(asTyped)];
+  // «Коляска для новорождённых» is still a pram. What follows «без» may be an allergy, and is never dropped.
+  const shortened = withFixed(suspects).replace(/ (для|от|до|на) (?!.*без ).*/, '');
+  const attempts = [
+    ...suspects.map((piece) => withFixed([piece])),
+    withFixed(suspects),
+    inOtherLayout(asTyped),
+    shortened,
+  ];
   // One or two letters in the other layout match something by chance.
   return [...new Set(attempts)].filter((attempt) => attempt !== asTyped && /\p{L}{3}/u.test(attempt));
 }

@@ -46,7 +46,7 @@ export function rootsOf(whole: string): string[] {
   const bases = [1, 2, 3]
     .filter((length) => word.length - length >= 2 && ENDINGS.has(word.slice(-length)))
     .map((length) => word.slice(0, -length));
-  if (!/[аеиоуыэюяйь]$/.test(word)) bases.unshift(word);
+  if (!ENDINGS.has(word.slice(-1))) bases.unshift(word);
   const roots = [
     ...bases,
     ...rewrites(word, FLEETING_VOWELS),

@@ -2,21 +2,21 @@ import type { Suggestions } from '@lukoshko/core';
 import type { Shop } from '../../shop';
 import type { Good } from '../listing/goods';
 import { currentMirror } from '../listing/mirror';
-import { pickPage, WHOLLY_IN_TITLE } from '../listing/order';
+import { pickPage, pointsOf, WHOLLY_IN_TITLE } from '../listing/order';
 import { tilesOf } from '../listing/tiles';
 import { findGoods, type Matches } from './find';
 import { titleScorer } from './relevance';
 import { inOtherLayout } from './scripts';
 import { ROLE, roleOf, wordIdOf, type TitleWord } from './titles';
 import type { Vocabulary } from './vocabulary';
-import { fold, splitWords, wordsOf } from './words';
+import { fold, splitWords, startsPreposition, wordsOf } from './words';
 
 const SHOWN = { phrases: 6, categories: 3, products: 5 };
 const MAX_WORDS = 8;
 /** A lone first word is completed only to the commonest words, since two letters may begin half the catalogue. */
 const MAX_COMPLETIONS = 12;
 /** Phrases and categories are drawn from about this many of the matches. */
-const SAMPLE = 200;
+const SAMPLE = 100;
 
 type Completed = Matches & { phrases: string[] };
 
@@ -32,14 +32,15 @@ function heaviestFirst<Item>(weighed: [Item, number][]): Item[] {
 }
 
 /** The last word completed, and then also followed by the title's next word: «коляска», «коляска прогулочная». */
-function endingsIn(goods: Good[], completions: TitleWord[], { byId }: Vocabulary): string[] {
+function endingsIn(goods: Good[], completions: TitleWord[], vocabulary: Vocabulary): string[] {
   const ids = new Set(completions.map(({ id }) => id));
   const endings: [string, number][] = [];
-  for (const { tokens } of goods) {
+  for (const good of goods) {
+    const tokens = vocabulary.tokens.at(good);
     const place = tokens.findIndex((token) => ids.has(wordIdOf(token)));
     if (place < 0) continue;
     const [token = 0, next = 0] = tokens.slice(place);
-    const [word = '', following = ''] = [token, next].map((each) => byId[wordIdOf(each)]?.shown);
+    const [word = '', following = ''] = [token, next].map((each) => vocabulary.byId[wordIdOf(each)]?.shown);
     endings.push([word, 2 + roleOf(token)]);
     if (roleOf(next) !== ROLE.mention && /^\D{3}/.test(following)) endings.push([`${word} ${following}`, 1]);
   }
@@ -56,12 +57,12 @@ function complete(vocabulary: Vocabulary, text: string): Completed | undefined {
   const every = [...new Set([...vocabulary.formsOf(last), ...vocabulary.completionsOf(last)])];
   const completions = terms.length > 0 ? every : every.slice(0, MAX_COMPLETIONS);
   const relevanceOf = titleScorer(vocabulary, [...terms, completions]);
-  const goods = vocabulary.goodsWithAny(terms[0] ?? completions).filter((good) => relevanceOf(good) >= WHOLLY_IN_TITLE);
-  if (goods.length === 0) return undefined;
+  const found = vocabulary.goodsWithAny(terms[0] ?? completions).filter((good) => relevanceOf(good) >= WHOLLY_IN_TITLE);
+  if (found.length === 0) return startsPreposition(last) ? complete(vocabulary, lead) : undefined;
   const unused = completions.filter((word) => !terms.some((forms) => forms.includes(word)));
   const repeatsLead = (ending: string): boolean => ending.split(' ').some((word) => lead.split(' ').includes(word));
-  const phrases = endingsIn(sampleOf(goods), unused, vocabulary).filter((ending) => !repeatsLead(ending));
-  return { goods, relevanceOf, phrases: phrases.slice(0, SHOWN.phrases).map((ending) => `${lead} ${ending}`.trim()) };
+  const phrases = endingsIn(sampleOf(found), unused, vocabulary).filter((ending) => !repeatsLead(ending));
+  return { found, relevanceOf, phrases: phrases.slice(0, SHOWN.phrases).map((ending) => `${lead} ${ending}`.trim()) };
 }
 
 export async function suggest(shop: Shop, text: string): Promise<Suggestions> {
@@ -70,18 +71,20 @@ export async function suggest(shop: Shop, text: string): Promise<Suggestions> {
   const vocabulary = mirror.goods.vocabulary();
   const matches: Matches & Partial<Completed> =
     complete(vocabulary, text) ?? complete(vocabulary, inOtherLayout(text)) ?? (await findGoods(shop.db, mirror, text));
-  const { goods, relevanceOf, searchedInstead, phrases = searchedInstead ? [searchedInstead] : [] } = matches;
+  const { found, relevanceOf, searchedInstead, phrases = searchedInstead ? [searchedInstead] : [] } = matches;
 
   const { tree } = mirror;
   const named = tree
     .named(wordsOf(searchedInstead ?? text), { unfinished: true })
     .filter(({ id }) => mirror.goods.anyIn(tree.idsUnder(id)));
   const holding = heaviestFirst(
-    sampleOf(goods).map((good) => [good.categoryId, 1 + ((relevanceOf?.(good) ?? 0) % WHOLLY_IN_TITLE)]),
+    sampleOf(found).map((good) => [mirror.goods.categoryOf(good), 1 + pointsOf(relevanceOf?.(good) ?? 0)]),
   );
   return {
     phrases,
-    categories: [...new Set([...named, ...holding.flatMap((id) => tree.get(id) ?? [])])].slice(0, SHOWN.categories),
-    products: await tilesOf(shop.db, pickPage(goods, { limit: SHOWN.products }, relevanceOf).items),
+    categories: [...new Set([...named.map(({ id }) => id), ...holding])]
+      .flatMap((id) => tree.get(id) ?? [])
+      .slice(0, SHOWN.categories),
+    products: await tilesOf(shop.db, pickPage(mirror.goods, matches, { limit: SHOWN.products }).items),
   };
 }

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { bigint, customType, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { moment, uuidKey } from '../../db/columns';
 import { products } from '../catalogue/tables';
+import { tracked } from '../listing/tables';
 
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
@@ -17,10 +18,12 @@ export const searchTexts = pgTable(
     /** A hash of the text that `words` was made from. */
     digest: text().notNull(),
     words: tsvector().notNull(),
+    ...tracked,
   },
   (t) => [
     // Every search reads the whole pending list, so it is kept small (kB).
     index().using('gin', t.words).with({ gin_pending_list_limit: 512 }),
+    index().on(t.changedBy),
     index('search_texts_deleted_index')
       .on(t.productSeq)
       .where(sql`product_id is null`),

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { hash } from 'node:crypto';
-import { array, rows, type Tx } from '../../db/database';
+import { anyId } from '../../db/any-id';
+import { rows, type Tx } from '../../db/database';
 import type { Shop } from '../../shop';
 import { rootsOf } from './roots';
 import { skuLexeme, wordsOf } from './words';
@@ -16,7 +17,7 @@ export interface ProductText {
 export async function indexTexts(tx: Tx, texts: ProductText[]): Promise<void> {
   const stored = await rows<{ digest: string }>(
     tx,
-    sql`select digest from search_texts where product_id = any(${array(texts.map(({ id }) => id))})`,
+    sql`select digest from search_texts where product_id = ${anyId(texts.map(({ id }) => id))}`,
   );
   const indexed = new Set(stored.map(({ digest }) => digest));
   const knownRoots = new Map<string, string>();
@@ -38,7 +39,7 @@ export async function indexTexts(tx: Tx, texts: ProductText[]): Promise<void> {
         select seq, id, digest, strip(to_tsvector('russian', words)) || array_to_tsvector(string_to_array(roots, ' '))
         from json_to_recordset(${JSON.stringify(changed)}) as given(seq bigint, id uuid, digest text, words text, roots text)
         on conflict (product_seq) do update
-        set product_id = excluded.product_id, digest = excluded.digest, words = excluded.words`,
+        set product_id = excluded.product_id, digest = excluded.digest, words = excluded.words, changed_by = default`,
   );
 }
 

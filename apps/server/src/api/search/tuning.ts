@@ -42,9 +42,10 @@ export const tuningEndpoints = serve(searchTuningRoutes, {
   deleteSynonym: async ({ db }, { params }) =>
     found(await db.delete(synonyms).where(eq(synonyms.id, params.id)).returning()),
   async trySearch(shop, { query }) {
-    const { goods, relevanceOf } = await findAsTyped(shop.db, await currentMirror(shop), query.q);
-    const [first] = await tilesOf(shop.db, pickPage(goods, { limit: 1 }, relevanceOf).items);
-    return { total: goods.length, example: first?.title ?? null };
+    const mirror = await currentMirror(shop);
+    const matches = await findAsTyped(shop.db, mirror, query.q);
+    const [first] = await tilesOf(shop.db, pickPage(mirror.goods, matches, { limit: 1 }).items);
+    return { total: matches.found.length, example: first?.title ?? null };
   },
   listMissedSearches: ({ db }, { query }) =>
     byOffset(query, (skip, take) =>

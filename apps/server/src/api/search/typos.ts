@@ -26,10 +26,9 @@ const SOUND_ALIKE = new Set(ALIKE.flatMap((pair) => [pair, `${pair[1]}${pair[0]}
 
 function swapCost(typed: string, meant: string, isFirst: boolean): number {
   if (typed === meant) return 0;
-  const isAlike = SOUND_ALIKE.has(typed + meant);
   // People get the first consonant right, and changing it makes another word: «носки», «соски».
-  if (isFirst && !(isAlike && 'аоеиэя'.includes(typed))) return 2 * EDIT;
-  return isAlike ? SLIP : EDIT;
+  if (isFirst) return 'аоеиэя'.includes(typed) && SOUND_ALIKE.has(typed + meant) ? SLIP : Infinity;
+  return SOUND_ALIKE.has(typed + meant) ? SLIP : EDIT;
 }
 
 function gapCost(word: string, place: number): number {
@@ -47,7 +46,9 @@ function allowance(length: number): number {
 /** A weighted Damerau–Levenshtein distance, or Infinity when the words are too far apart to be a typo. */
 export function typoCost(typed: string, meant: string): number {
   const allowed = allowance(Math.max(typed.length, meant.length));
-  if (Math.abs(typed.length - meant.length) > 2) return Infinity;
+  const [first, second] = [typed.charAt(0), typed.charAt(1)];
+  const startAlike = first === meant[1] || second === meant[0] || swapCost(first, meant.charAt(0), true) <= SLIP;
+  if (!startAlike || Math.abs(typed.length - meant.length) > 2) return Infinity;
   const cell = (row: number[], place: number): number => row[place] ?? Infinity;
   let twoAbove: number[] = [];
   let above = [0];

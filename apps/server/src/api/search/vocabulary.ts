@@ -1,3 +1,4 @@
+import { unionOf, type Lists } from '../listing/columns';
 import type { Good } from '../listing/goods';
 import { rootsOf } from './roots';
 import { roughSoundOf, soundOf } from './scripts';
@@ -7,6 +8,12 @@ import { isRussian } from './words';
 
 const isName = (word: string): boolean => /^\p{L}{3}/u.test(word);
 const inOtherScript = (word: string, { text }: TitleWord): boolean => isRussian(word) !== isRussian(text);
+
+interface Nearest {
+  word: TitleWord;
+  spelling: string;
+  cost: number;
+}
 
 function file<Key, Item>(index: Map<Key, Item[]>, key: Key, item: Item): void {
   const items = index.get(key);
@@ -24,9 +31,11 @@ export class Vocabulary {
 
   constructor(
     readonly byId: readonly TitleWord[],
+    /** Each good's title and brand. */
+    readonly tokens: Lists,
     goods: Good[],
   ) {
-    for (const good of goods) for (const token of good.tokens) file(this.goodsByWord, wordIdOf(token), good);
+    for (const good of goods) for (const token of tokens.at(good)) file(this.goodsByWord, wordIdOf(token), good);
     this.words = byId
       .filter(({ id }) => this.goodsByWord.has(id))
       .sort((a, b) => this.goodsWith(b).length - this.goodsWith(a).length || (a.text < b.text ? -1 : 1));
@@ -37,9 +46,7 @@ export class Vocabulary {
   }
 
   goodsWithAny(words: TitleWord[]): Good[] {
-    const goods = new Set<Good>();
-    for (const word of words) for (const good of this.goodsWith(word)) goods.add(good);
-    return [...goods];
+    return unionOf(words.map((word) => this.goodsWith(word)));
   }
 
   /** The same name in the other script: "lego" for «лего», and "pampers" for «памперсы». */
@@ -90,15 +97,16 @@ export class Vocabulary {
     return this.words.find((word) => word.roughSound === sound && inOtherScript(typed, word))?.shown;
   }
 
-  private nearest(
-    typed: string,
-    spellingsOf: (word: TitleWord) => string[],
-  ): { word: TitleWord; spelling: string } | undefined {
+  private nearest(typed: string, spellingsOf: (word: TitleWord) => string[]): Nearest | undefined {
     const consonants = consonantMask(typed);
-    return this.words
-      .filter((word) => mayBeTypo(consonants, word.consonants))
-      .flatMap((word) => spellingsOf(word).map((spelling) => ({ word, spelling, cost: typoCost(typed, spelling) })))
-      .filter(({ cost }) => cost < Infinity)
-      .sort((a, b) => a.cost - b.cost)[0];
+    let best: Nearest | undefined;
+    for (const word of this.words) {
+      if (!mayBeTypo(consonants, word.consonants)) continue;
+      for (const spelling of spellingsOf(word)) {
+        const cost = typoCost(typed, spelling);
+        if (cost < (best?.cost ?? Infinity)) best = { word, spelling, cost };
+      }
+    }
+    return best;
   }
 }

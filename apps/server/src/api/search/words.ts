@@ -14,6 +14,7 @@ export function fold(text: string): string {
 }
 
 export const isPreposition = (word: string): boolean => PREPOSITIONS.has(word);
+export const startsPreposition = (start: string): boolean => [...PREPOSITIONS].some((word) => word.startsWith(start));
 export const isMeaningful = (word: string): boolean => !PREPOSITIONS.has(word) && !CONJUNCTIONS.has(word);
 export const isRussian = (word: string): boolean => /^[а-я]+$/.test(word);
 

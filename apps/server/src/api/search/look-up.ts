@@ -1,0 +1,57 @@
+import { sql } from 'drizzle-orm';
+import { array, rows, type Db } from '../../db/database';
+import { found } from '../../db/errors';
+import type { Good, Goods } from '../listing/goods';
+import { rootsOf } from './roots';
+import type { Vocabulary } from './vocabulary';
+
+interface Hits {
+  found: Good[];
+  /** Those among them that have the SKU. */
+  skus: Set<Good>;
+}
+
+// A word such as «детский» makes the database read most of its table, so the latest such answers are kept. They hold
+// no price or stock, and they go with their vocabulary, which is replaced whenever any product's words change.
+const BROAD_FROM = 3000;
+const MAX_BROAD = 32;
+const broadHits = new WeakMap<Vocabulary, Map<string, Hits>>();
+
+async function askDatabase(db: Db, goods: Goods, readings: string[][], sku: string): Promise<Hits> {
+  const words = [...new Set(readings.flat())];
+  // Words are letters or digits alone, so they need no quoting. `format` puts in the database's stem of each.
+  const anyForm = (word: string): string => {
+    const twins = goods.vocabulary().twinsOf(word);
+    const roots = [...rootsOf(word), ...twins.flatMap((twin) => twin.roots)];
+    return `(${[`%${words.indexOf(word) + 1}$L`, ...roots].join(' | ')})`;
+  };
+  const template = readings.map((reading) => reading.map(anyForm).join(' & ')).join(' | ');
+  const { byWords, bySku } = found(
+    await rows<{ byWords: number[]; bySku: number[] }>(
+      db,
+      sql`select to_json(array(
+                   select product_seq from search_texts
+                   where words @@ (select format(${template}, variadic array(
+                     select coalesce((tsvector_to_array(to_tsvector('russian', word)))[1], word)
+                     from unnest((select ${array(words)}::text[])) word))::tsquery))) as "byWords",
+                 to_json(array(select product_seq from search_texts where words @@ (select ${sku}::tsquery))) as "bySku"`,
+    ),
+  );
+  return {
+    found: goods.withSeqs(bySku.length > 0 ? [...new Set([...bySku, ...byWords])] : byWords),
+    skus: new Set(goods.withSeqs(bySku)),
+  };
+}
+
+/** The goods on sale that have every word of some reading, in any form, or that have this SKU. */
+export async function lookUp(db: Db, goods: Goods, readings: string[][], sku: string): Promise<Hits> {
+  const kept = broadHits.get(goods.vocabulary()) ?? new Map<string, Hits>();
+  broadHits.set(goods.vocabulary(), kept);
+  const key = JSON.stringify([readings, sku]);
+  const hits = kept.get(key) ?? (await askDatabase(db, goods, readings, sku));
+  // A map keeps its keys in the order set, so the one unused for longest comes first.
+  kept.delete(key);
+  if (hits.found.length >= BROAD_FROM) kept.set(key, hits);
+  if (kept.size > MAX_BROAD) kept.delete(kept.keys().next().value ?? key);
+  return hits;
+}

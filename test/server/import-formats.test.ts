@@ -80,6 +80,10 @@ describe('a spreadsheet', () => {
     ['in windows-1251, with a title and totals', () => iconv.encode(untidy, 'win1251')],
     ['in UTF-16 with tabs', () => iconv.encode(clean.replaceAll(',', '\t'), 'utf16')],
     ['with a BOM and old Mac line ends', () => `\ufeff${clean.replaceAll('\n', '\r')}`],
+    [
+      'with HTML in titles and a size as 98.0',
+      () => clean.replace('«Ёж»', '<b>&laquo;Ёж&raquo;</b>').replace(',98', ',98.0'),
+    ],
     ['on the second sheet of a workbook', workbook],
     ['zipped on a Mac', () => zipOf({ 'прайс/a.csv': clean, '__MACOSX/прайс/._a.csv': '\0' })],
   ])('%s is the same as the clean one', async (_, content) => {
@@ -135,6 +139,12 @@ describe('a spreadsheet', () => {
     expect(await named('Робот')).toHaveLength(1);
   });
 
+  test('of many batches arrives whole', async () => {
+    const rows = Array.from({ length: 1600 }, (_, number) => `Наклейка ${number};10;2`);
+    expect((await load({ 'a.csv': ['Название;Цена;Остаток', ...rows].join('\n') })).report.added).toBe(1600);
+    expect((await shop.guest.listProducts({ query: { q: 'наклейка' } })).total).toBe(1600);
+  });
+
   test('asks which of its price columns to sell at', async () => {
     const files = { 'a.csv': 'Товар;Цена оптовая;Цена розничная\nСанки;900;1500' };
     expect((await load(files)).priceTypes).toEqual(['Цена оптовая', 'Цена розничная']);
@@ -171,6 +181,7 @@ describe('a broken file is refused, and neither it nor its sound neighbour chang
   test.each([
     ['XML cut short', () => sound.slice(0, -20), 'оборван'],
     ['an unclosed quote', () => 'Название;Цена\nМяч;1\n"Юла;2\nКубик;3', 'строка 3'],
+    ['CSV cut short', () => 'Название;Цена;Остаток\nМяч;1;5\nЮла;12', 'оборван'],
     ['a zip cut short', async () => (await zipOf({ 'a.xml': sound })).subarray(0, 90), 'оборван'],
     ['entities', () => sound.replace('\n', '<!DOCTYPE a [<!ENTITY e "Новинка">]>'), 'сущности'],
     ['deep nesting', () => catalogue(['<a>'.repeat(100)]), 'вложенность'],

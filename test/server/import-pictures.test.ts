@@ -1,6 +1,7 @@
 import { fastify } from 'fastify';
 import { afterAll, expect, test } from 'vitest';
 import { plainPhoto } from '../support/editor-forms';
+import { zipOf } from '../support/import-files';
 import { addImporter } from '../support/imports';
 import { outcome } from '../support/outcomes';
 import { addEmployee } from '../support/people';
@@ -75,4 +76,14 @@ test('a listed name may not lead into the local network, and a host can be taken
   expect(await photosOf('Лисичка')).toEqual([]);
   expect(asked).toEqual([]);
   expect(await outcome(allow('не адрес'))).toBe('invalid_input');
+});
+
+test('pictures that are uploaded or zipped with a sheet are taken from beside it', async () => {
+  const files = async (title) => ({
+    'a.csv': `Название;Цена;Фото\n${title};100;ёжик.jpg`,
+    'ёжик.jpg': await plainPhoto(),
+  });
+  await load(await files('Ёжик'));
+  await load({ 'a.zip': await zipOf(await files('Ежиха')) });
+  for (const title of ['Ёжик', 'Ежиха']) expect(await photosOf(title)).toHaveLength(1);
 });

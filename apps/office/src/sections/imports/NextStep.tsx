@@ -55,7 +55,7 @@ export function NextStep({ run }: { run: ImportRun }): ReactNode {
     case 'applying':
       return (
         <Step
-          icon="cloud"
+          icon="cart"
           title={`${run.status === 'checking' ? 'Проверяем файлы' : 'Загружаем товары'}: ${run.percent}%`}
           text="Страницу можно закрыть: работа продолжится, а итог будет в истории."
         >

@@ -5,7 +5,7 @@ import type { Section } from '../../shell/sections';
 export const section: Section = {
   path: 'imports',
   title: 'Загрузка товаров',
-  icon: 'cloud',
+  icon: 'cart',
   group: 'Товары',
   order: 30,
   access: importRoutes.listImports.access,

@@ -1,6 +1,7 @@
 import type { Attributes } from '@lukoshko/core';
 import { isRoubles, readKopecks, readUnits, type Amount, type ProblemCause } from '@lukoshko/core/staff';
 import type { OfferFacts, Pair, Row } from '../readers/contents';
+import { withoutHtml } from '../readers/html';
 import { oneLine } from '../readers/text';
 import { attributesOf } from './attributes';
 import { named, productUpdate, type ProductUpdate, type Reference } from './product-facts';
@@ -77,7 +78,7 @@ function check(row: Row, isNew: boolean, { contents, priceTypeKey }: Reference):
     return null;
   };
   const title = row.product?.title;
-  if (row.product && (title === undefined ? isNew : !oneLine(title))) return note('no_title');
+  if (row.product && (title === undefined ? isNew : !oneLine(withoutHtml(title)))) return note('no_title');
   if (!row.offer) return {};
   const stock = readStock(row.offer, note);
   const prices = stock && readPrices(row.offer, priceTypeKey, note);

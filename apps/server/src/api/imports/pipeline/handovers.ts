@@ -5,7 +5,14 @@ import type { Db } from '../../../db/database';
 import { imports } from '../tables';
 
 /** Units handed to buyers since the files were made, by `slotOf`. */
-export type Handovers = (variantIds: string[]) => Promise<Map<string, number>>;
+export type Handovers = (db: Db, variantIds: string[]) => Promise<Map<string, number>>;
+export type HandoversOfBatch = (variantKeys: string[]) => Promise<Handovers>;
+
+interface Handed {
+  id: string;
+  location: string;
+  qty: number;
+}
 
 export const slotOf = (variantId: string, location: string): string => `${variantId}/${location}`;
 
@@ -29,26 +36,30 @@ export async function firstSeen(db: Db, fingerprint: string): Promise<Date | und
   return first?.at ?? undefined;
 }
 
-const HANDED_OVER = `
-  select l.variant_id, coalesce(o.store_id::text, '${ONLINE}') as location, l.qty - l.missing_qty - l.returned_qty as qty
-  from orders o join order_lines l on l.order_id = o.id where o.delivered_at > $1`;
+const handedOver = (condition: string): string => `
+  select l.variant_id as id, coalesce(o.store_id::text, '${ONLINE}') as location,
+         sum(l.qty - l.missing_qty - l.returned_qty)::int as qty
+  from orders o join order_lines l on l.order_id = o.id where o.delivered_at > $1 and ${condition} group by 1, 2`;
 
 /** An old file may be behind by a million orders, so those are summed once, and only the latest for each batch. */
-export async function handoversSince(session: pg.Client, madeAt: Date, now: Date): Promise<Handovers> {
+export async function handoversSince(session: pg.Client, madeAt: Date, now: Date): Promise<HandoversOfBatch> {
   const settled = new Date(Math.max(madeAt.getTime(), later(now, -5 * MINUTE).getTime()));
   await session.query(
-    'create temp table handed (variant_id uuid, location text, qty int, primary key (variant_id, location))',
+    'create temp table handed (key text, id uuid, location text, qty int); create index on handed (key)',
   );
   await session.query(
-    `insert into handed select variant_id, location, sum(qty) from (${HANDED_OVER} and o.delivered_at <= $2) lines group by 1, 2`,
+    `insert into handed select v.external_id, sums.* from (${handedOver('o.delivered_at <= $2')}) sums join variants v using (id)`,
     [madeAt, settled],
   );
-  return async (variantIds) => {
-    const { rows } = await session.query<{ id: string; location: string; qty: number }>(
-      `select variant_id as id, location, sum(qty)::int as qty from (${HANDED_OVER} union all table handed) lines
-       where variant_id = any($2) group by 1, 2`,
-      [settled, variantIds],
-    );
-    return new Map(rows.map(({ id, location, qty }) => [slotOf(id, location), qty]));
+  await session.query('analyze handed');
+  return async (keys) => {
+    const earlier = await session.query<Handed>('select id, location, qty from handed where key = any($1)', [keys]);
+    return async (db, variantIds) => {
+      const latest = await db.$client.query<Handed>(handedOver('l.variant_id = any($2)'), [settled, variantIds]);
+      const units = new Map<string, number>();
+      for (const { id, location, qty } of [...earlier.rows, ...latest.rows])
+        units.set(slotOf(id, location), (units.get(slotOf(id, location)) ?? 0) + qty);
+      return units;
+    };
   };
 }

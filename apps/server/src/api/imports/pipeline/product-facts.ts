@@ -1,7 +1,7 @@
 import type { AgeRange } from '@lukoshko/core';
 import { findAge, readAge } from '@lukoshko/core/staff';
-import { compile } from 'html-to-text';
 import { idOf, keyOf, sourceOf, type Contents, type Pair, type ProductFacts, type Row } from '../readers/contents';
+import { withoutHtml } from '../readers/html';
 import { oneLine, storable } from '../readers/text';
 import type { CategoryTree } from './categories';
 
@@ -28,23 +28,8 @@ export interface ProductUpdate {
   pictures?: string[];
 }
 
-const htmlToText = compile({
-  wordwrap: false,
-  limits: { maxDepth: 100 },
-  selectors: [
-    { selector: 'a', options: { ignoreHref: true } },
-    { selector: 'ul', options: { itemPrefix: '• ' } },
-    { selector: 'table', format: 'dataTable', options: { uppercaseHeaderCells: false } },
-    ...['img', 'script', 'style', 'hr'].map((selector) => ({ selector, format: 'skip' })),
-    ...[1, 2, 3, 4, 5, 6].map((level) => ({ selector: `h${level}`, options: { uppercase: false } })),
-  ],
-});
-
 function plainText(description: string): string {
-  const text = description.slice(0, MAX_DESCRIPTION * 5);
-  const isHtml = /<\/?[a-z][^<>]*>|&#?\w+;/i.test(text);
-  // The converter lays out every cell that a span covers, however many it claims.
-  const lines = (isHtml ? htmlToText(text.replace(/(col|row)span/gi, '')) : text).split(/\r\n?|\n/);
+  const lines = withoutHtml(description).split(/\r\n?|\n/);
   const tidied = lines.map((line) => line.replace(/\s+/g, ' ').trim()).join('\n');
   return storable(tidied.replace(/\n{3,}/g, '\n\n'), MAX_DESCRIPTION);
 }
@@ -67,8 +52,9 @@ export function productUpdate(rows: Row[], reference: Reference): ProductUpdate 
   const properties = named(first('properties') ?? [], row, reference);
   const property = (pattern: RegExp): Pair | undefined => properties.find(([name]) => pattern.test(name.trim()));
   const line = (text: string | undefined, max?: number): string | undefined => text && oneLine(text, max);
+  const label = (text: string | undefined, max?: number): string | undefined => line(text && withoutHtml(text), max);
 
-  const title = line(first('title'));
+  const title = label(first('title'));
   const html = first('description');
   const description = html && plainText(html);
 
@@ -93,7 +79,7 @@ export function productUpdate(rows: Row[], reference: Reference): ProductUpdate 
     (property(/^(производитель|изготовитель)$/i)?.[1] ?? first('brand'));
   return {
     title,
-    brand: line(brand, 80),
+    brand: label(brand, 80),
     importedSku: line(first('sku'), 80),
     description,
     categoryId,

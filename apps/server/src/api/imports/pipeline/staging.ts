@@ -7,6 +7,8 @@ const MAX_ROWS = 3_000_000;
 const FLUSH_CHARACTERS = 500_000;
 /** Products in one transaction: few enough that a checkout which needs one of them waits only a moment. */
 const BATCH = 500;
+/** Batches shrink to stay under this, and one product's rows may not exceed it. */
+const BATCH_BYTES = 16 * 1024 ** 2;
 
 export interface StagedProduct {
   /** Null for one that the shop doesn't have yet. */
@@ -20,10 +22,11 @@ export async function* inBatches<Item extends object>(
   session: pg.Client,
   query: string,
   values: unknown[] = [],
+  size = BATCH,
 ): AsyncGenerator<Item[]> {
   await session.query(`declare walk no scroll cursor with hold for ${query}`, values);
   for (;;) {
-    const { rows } = await session.query<Item>(`fetch ${BATCH} from walk`);
+    const { rows } = await session.query<Item>(`fetch ${size} from walk`);
     if (rows.length === 0) break;
     yield rows;
   }
@@ -39,6 +42,7 @@ export class Staging {
   hasOffers = false;
   private waiting: string[] = [];
   private characters = 0;
+  private batchSize = BATCH;
   private readonly hash = createHash('sha256');
 
   private constructor(private readonly session: pg.Client) {}
@@ -78,6 +82,11 @@ export class Staging {
   async close(): Promise<string> {
     await this.flush();
     await this.session.query('analyze staged (n, product_key, variant_key)');
+    const { rows } = await this.session.query<{ bytes: number }>(
+      'select sum(octet_length(row))::float8 as bytes from staged group by product_key order by 1 desc limit 1',
+    );
+    this.batchSize = Math.min(BATCH, Math.floor(BATCH_BYTES / (rows[0]?.bytes ?? 1)));
+    if (this.batchSize === 0) throw new Refusal('import_too_large');
     return this.hash.digest('hex');
   }
 
@@ -109,6 +118,8 @@ export class Staging {
        from (select product_key, min(n) as first, '[' || string_agg(row, ',' order by n) || ']' as rows
              from staged group by product_key) goods
        left join matched m using (product_key) order by first`,
+      [],
+      this.batchSize,
     );
   }
 }

@@ -65,7 +65,7 @@ export async function loadStored(db: Db, batch: Goods[], handovers: Handovers, l
     variants: new Map(variants.map((variant) => [variant.externalId, variant])),
     levels: new Map(levels.map((level) => [slotOf(level.variantId, level.location), level])),
     // Read once the stock is locked, so that a handover is either counted here or made afterwards.
-    handedOver: await handovers(variantIds),
+    handedOver: await handovers(db, variantIds),
     pictures: new Map(pictures.map(({ id, addresses }) => [id, addresses])),
   };
 }

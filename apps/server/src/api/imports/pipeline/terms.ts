@@ -14,7 +14,7 @@ export interface Terms {
   changed: Term[];
 }
 
-interface Wish {
+export interface Wish {
   priceType: string | null;
   /** Nobody is there to ask, so the last answer stands. */
   unattended: boolean;

@@ -1,5 +1,6 @@
 import { Refusal } from '@lukoshko/core';
 import { MAX_IMPORT_FILE_BYTES } from '@lukoshko/core/staff';
+import { isUtf8 } from 'node:buffer';
 import { on } from 'node:events';
 import { createWriteStream } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
@@ -23,10 +24,12 @@ export interface Archive {
   close(): void;
 }
 
-function asRefusal(error: unknown): Refusal {
-  if (error instanceof Refusal) return error;
-  const escapes = /^(absolute path|invalid relative path)/.test((error as Error).message);
-  return new Refusal(escapes ? 'import_bad_path' : 'import_broken');
+const asRefusal = (error: unknown): Refusal => (error instanceof Refusal ? error : new Refusal('import_broken'));
+
+/** Russian Windows writes names in its DOS code page, and macOS in UTF-8 without saying so. */
+function nameOf({ fileName }: Entry): string {
+  const bytes = Buffer.from(fileName);
+  return new TextDecoder(isUtf8(bytes) ? 'utf-8' : 'ibm866').decode(bytes).normalize().replaceAll('\\', '/');
 }
 
 /** The limits are checked on stated sizes, before anything is unpacked; yauzl stops an entry that outgrows its own. */
@@ -40,7 +43,8 @@ async function entriesOf(zip: ZipFile): Promise<Map<string, Entry>> {
   for await (const [entry] of arriving) {
     bytes += entry.uncompressedSize;
     if (bytes > limit || entry.uncompressedSize > MAX_IMPORT_FILE_BYTES) throw new Refusal('import_too_large');
-    if (!entry.fileName.endsWith('/')) entries.set(entry.fileName, entry);
+    const name = nameOf(entry);
+    if (!name.endsWith('/')) entries.set(name, entry);
     zip.readEntry();
   }
   return entries;
@@ -62,9 +66,11 @@ async function* bytesOf(zip: ZipFile, entry: Entry | undefined): AsyncGenerator<
 
 export async function openArchive(file: string): Promise<Archive> {
   const open = promisify<string, Options, ZipFile>(yauzl.open);
-  const zip = await open(file, { lazyEntries: true, autoClose: false }).catch((error: unknown) => {
-    throw asRefusal(error);
-  });
+  const zip = await open(file, { lazyEntries: true, autoClose: false, decodeStrings: false }).catch(
+    (error: unknown) => {
+      throw asRefusal(error);
+    },
+  );
   const entries = await entriesOf(zip).catch((error: unknown) => {
     zip.close();
     throw asRefusal(error);

@@ -110,7 +110,7 @@ export function digest(content: string | Buffer): string {
 
 /** An external id: the source, then the file's own id, hashed if it is long or odd. */
 export function keyOf(source: string, id: string): string {
-  return `${source}:${/^[^\p{C}]{0,100}$/u.test(id) ? id : digest(id)}`;
+  return `${source}:${/^[^\p{Cc}\p{Cs}]{0,100}$/u.test(id) ? id : digest(id)}`;
 }
 
 export const sourceOf = (key: string): string => key.slice(0, key.indexOf(':'));

@@ -16,6 +16,7 @@ import { readYml } from './yml';
 const HEAD_BYTES = 64 * 1024;
 /** What is read in a folder. The rest is pictures, notes, and what Windows, Excel and macOS leave behind. */
 const DATA_FILE = /^(?!\.|~\$).*\.(xml|yml|csv|tsv|xls[xm]?|zip)$/i;
+const PICTURE = /\.(jpe?g|png|webp|gif|avif|tiff?)$/i;
 
 const headOf = (file: string): Promise<Buffer> => buffer(createReadStream(file, { end: HEAD_BYTES - 1 }));
 const startsWith = (head: Buffer, hex: string): boolean => head.toString('hex', 0, hex.length / 2) === hex;
@@ -44,7 +45,7 @@ export async function gatherFiles(paths: string[], scratch: string): Promise<str
     for (const file of (await stat(name)).isDirectory() ? await filesIn(name) : [name]) given.add(file);
 
   const files: string[][] = [];
-  for (const file of [...given].sort()) {
+  for (const file of [...given].filter((name) => !PICTURE.test(name)).sort()) {
     const folder = path.join(scratch, String(files.length));
     try {
       const unpacked = isZip(await headOf(file)) && (await unpack(file, folder));

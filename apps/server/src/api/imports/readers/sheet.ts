@@ -1,6 +1,7 @@
 import { COLOUR_ATTRIBUTE, Refusal, SIZE_ATTRIBUTE } from '@lukoshko/core';
 import { namesOtherMoney, type Amount } from '@lukoshko/core/staff';
 import { digest, keyOf, MAX_CATEGORIES, type Contents, type OfferFacts, type Place, type Row } from './contents';
+import { withoutHtml } from './html';
 import {
   HEADER_ROWS,
   headerOf,
@@ -42,7 +43,8 @@ const cellOf = ({ cells, header }: Entry, column: Column): Amount => cells[heade
 
 function textOf(entry: Entry, column: Column): string | undefined {
   const text = String(cellOf(entry, column)).trim();
-  return text === '' || NO_VALUE.test(text) ? undefined : text;
+  // Some programs save the size 98 as «98.0».
+  return text === '' || NO_VALUE.test(text) ? undefined : text.replace(/^(\d+)[.,]0$/, '$1');
 }
 
 /** A sheet's rows, if it is of that kind. A sheet of goods starts with its header, so even an empty one is seen. */
@@ -127,7 +129,7 @@ function ageOf(entry: Entry): string | undefined {
 
 function rowOf(book: Book, entry: Entry): Row {
   const [title = '', brand, sku, size = '', colour = ''] = (['title', 'brand', 'sku', 'size', 'colour'] as const).map(
-    (column) => textOf(entry, column),
+    (column) => withoutHtml(textOf(entry, column) ?? '') || undefined,
   );
   const key = (...parts: unknown[]): string => keyOf(book.source, digest(folded(parts.join('|'))));
   // A SKU outlasts a change of title only where a brand or a supplier says whose it is.

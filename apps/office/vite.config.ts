@@ -5,5 +5,5 @@ export default defineConfig({
   base: '/office/',
   plugins: [react()],
   logLevel: 'warn',
-  build: { chunkSizeWarningLimit: 800 },
+  build: { chunkSizeWarningLimit: 1000 },
 });

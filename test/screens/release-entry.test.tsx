@@ -13,6 +13,7 @@ import { furnishedShop } from './support/furnished';
 const mockNetwork = {};
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), createURL: (path) => `lukoshko://${path}` }));
 jest.mock('@/route-files', () => ({
   routeFiles: require('expo-router/testing-library').getMockContext('apps/mobile/src/app'),
 }));

@@ -26,8 +26,4 @@ export const categoryEditor = recordEditor({
     if (cycle.length > 0) throw refusalAt('parentId', 'category_cycle');
     return { editedFields: editedAfter(before, form) };
   },
-  async affected({ tx, id, before, form }) {
-    if (!before || !form || (before.parentId === form.parentId && before.title === form.title)) return [];
-    return rows(tx, sql`select id from products where category_id in ${branchOf(id)}`);
-  },
 });

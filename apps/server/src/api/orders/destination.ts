@@ -12,7 +12,7 @@ export async function destinationOf(db: Db, buyer: Member, request: OrderRequest
   if (fulfilment === 'pickup') {
     const [store] = await rows<Store>(
       db,
-      sql`select id, title, city, address, hours, lat, lng from stores where id = ${storeId} and not closed`,
+      sql`select id, title, city, address, hours, lat, lng from stores where id = ${storeId} and not closed for key share`,
     );
     if (!store) throw new Refusal('store_required');
     return { fulfilment, storeId, store, addressId: null, address: null };

@@ -2,6 +2,7 @@ import { formatBonuses, quoteSchema, Refusal, splitOverUnits, type OrderRequest,
 import { sql } from 'drizzle-orm';
 import { rows, transaction, type Tx } from '../../db/database';
 import { found } from '../../db/errors';
+import { inserterOf } from '../../db/records';
 import { keyedHash, tokenHash } from '../../runtime/secrets';
 import type { Shop } from '../../shop';
 import { lockCard, postPurchase } from '../card/ledger';
@@ -17,6 +18,9 @@ import { destinationOf } from './destination';
 import { locationOf, orderById, type FullOrder } from './queries';
 import { giftCardFor, priceRequest } from './quote';
 import { isOpen, orderLines, orders } from './tables';
+
+const insertOrders = inserterOf(orders);
+const insertLines = inserterOf(orderLines);
 
 interface Attempt {
   profileId: string;
@@ -100,25 +104,27 @@ export async function placeOrder(
     const promo = quote.promoDiscount > 0 ? quote.promo : null;
     const giftCardId = giftCard && quote.giftCardUsed > 0 ? giftCard.id : null;
     const { id } = found(
-      await tx
-        .insert(orders)
-        .values({
-          ...quote,
-          ...destination,
-          ...attempt,
-          cardId: card.id,
-          status: 'placed',
-          statusHistory: [{ status: 'placed', at: createdAt.toISOString() }],
-          contactName: buyer.name,
-          contactPhone: buyer.phone,
-          promoCode: promo?.code,
-          giftCardId,
-          createdAt,
-        })
-        .returning({ id: orders.id }),
+      await rows<{ id: string }>(
+        tx,
+        insertOrders([
+          {
+            ...quote,
+            ...destination,
+            ...attempt,
+            cardId: card.id,
+            status: 'placed',
+            statusHistory: [{ status: 'placed', at: createdAt.toISOString() }],
+            contactName: buyer.name,
+            contactPhone: buyer.phone,
+            promoCode: promo?.code,
+            giftCardId,
+            createdAt,
+          },
+        ]).append(sql` returning id`),
+      ),
     );
     const items = linesOf(quote);
-    if (items.length > 0) await tx.insert(orderLines).values(items.map((line) => ({ ...line, orderId: id })));
+    await rows(tx, insertLines(items.map((line) => ({ ...line, orderId: id }))));
     for (const bought of request.giftCards) {
       await tx
         .insert(giftCards)

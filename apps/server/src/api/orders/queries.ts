@@ -1,7 +1,8 @@
 import { ONLINE, type orderSchema } from '@lukoshko/core';
-import { desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import { rows, type Db, type Tx } from '../../db/database';
 import { found } from '../../db/errors';
+import { columnsOf } from '../../db/records';
 import type { Answer } from '../../http/domain';
 import type { Shop } from '../../shop';
 import { lockCard, type LockedCard } from '../card/ledger';
@@ -16,24 +17,25 @@ export interface FullOrder extends Omit<OrderRow, 'number'>, Pick<Shown, 'number
   items: Omit<OrderLineRow, 'orderId'>[];
 }
 
-const columns = {
-  ...getTableColumns(orders),
-  seq: orders.number,
-  number: sql<string>`orders.number::text`.as('number_text'),
-  items: sql<FullOrder['items']>`to_json(array(
+const columns = sql`${columnsOf(orders)},
+  to_json(array(
     select json_build_object('position', position, 'variantId', variant_id, 'productId', product_id, 'title', title,
       'sku', sku, 'attributes', attributes, 'photo', photo, 'price', price, 'qty', qty, 'missingQty', missing_qty,
       'returnedQty', returned_qty, 'shares', shares)
-    from order_lines where order_id = orders.id order by position))`,
-  giftCards: sql<Shown['giftCards']>`to_json(array(
+    from order_lines where order_id = orders.id order by position)) as items,
+  to_json(array(
     select json_build_object('id', g.id, 'nominal', nominal, 'recipientPhone', recipient_phone, 'voided', state = 'void')
-    from gift_cards g where g.order_id = orders.id order by g.seq))`,
-  store: sql<Shown['store']>`(select to_json(s) from stores s where s.id = orders.store_id)`,
-};
+    from gift_cards g where g.order_id = orders.id order by g.seq)) as "giftCards",
+  (select to_json(s) from stores s where s.id = orders.store_id) as store`;
 
 /** Matching orders, newest first. */
-export function findOrders(db: Db, where: SQL | undefined, limit = 1): Promise<FullOrder[]> {
-  return db.select(columns).from(orders).where(where).orderBy(desc(orders.number)).limit(limit);
+export async function findOrders(db: Db, where: SQL = sql`true`, limit = 1): Promise<FullOrder[]> {
+  const matches = await rows<Omit<FullOrder, 'seq' | 'number'> & { number: number }>(
+    db,
+    sql`select ${columns} from (select * from orders where ${where} order by number desc limit ${limit}) orders
+        order by number desc`,
+  );
+  return matches.map((order) => ({ ...order, seq: order.number, number: String(order.number) }));
 }
 
 export async function orderById(db: Db, id: string): Promise<FullOrder> {

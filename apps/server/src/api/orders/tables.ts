@@ -57,7 +57,7 @@ export const orders = pgTable(
       .on(t.collectBy)
       .where(sql`collect_by is not null`),
     index()
-      .on(t.deliveredAt)
+      .on(t.deliveredAt, t.storeId, t.total, t.earned, t.bonusSpent)
       .where(sql`delivered_at is not null`),
     check(
       'total_adds_up',
@@ -92,6 +92,7 @@ export const orderLines = pgTable(
   },
   (t) => [
     primaryKey({ columns: [t.orderId, t.position] }),
+    index().on(t.variantId),
     check('units_add_up', sql`qty > 0 and missing_qty + returned_qty <= qty`),
   ],
 );

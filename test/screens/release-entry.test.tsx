@@ -14,6 +14,13 @@ const mockNetwork = {};
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), createURL: (path) => `lukoshko://${path}` }));
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  setNotificationChannelAsync: async () => null,
+  getPermissionsAsync: async () => ({ granted: true }),
+  getLastNotificationResponse: () => null,
+  addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
+}));
 jest.mock('@/route-files', () => ({
   routeFiles: require('expo-router/testing-library').getMockContext('apps/mobile/src/app'),
 }));

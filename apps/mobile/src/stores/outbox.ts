@@ -11,7 +11,7 @@ export function addressKey(to: RoomAddress): string {
   return to.kind === 'doctor' ? to.childId : to.roomId;
 }
 
-export interface Draft {
+interface Draft {
   text: string;
   /** `name` is its name in the PhotoFolder. */
   photo?: { name: string; ratio: number };

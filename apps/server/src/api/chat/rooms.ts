@@ -12,6 +12,8 @@ import { chatRooms } from './tables';
 type Room = Answer<typeof chatRoomSchema>;
 
 const MAX_COUNTED_UNREAD = 100;
+/** Most rooms are tiny, so the planner would read all of a large one unless the count is kept to its last changes. */
+const COUNTED_REVISIONS = 300;
 
 /** A person's own rooms, then the community's: for her children's ages, by topic, and for other ages. */
 export async function roomsOf(shop: Shop, profileId: string, which = sql`true`): Promise<Room[]> {
@@ -25,6 +27,7 @@ export async function roomsOf(shop: Shop, profileId: string, which = sql`true`):
                (select count(*)::int from (
                   select from chat_messages m
                   where m.room_id = r.id and m.seq > coalesce(seen.seq, case when r.kind <> 'community' then 0 end)
+                    and m.seq > r.revision - ${COUNTED_REVISIONS}
                     and m.profile_id is distinct from ${profileId} and ${isShown} and ${notBlockedBy(profileId)}
                   order by m.seq limit ${MAX_COUNTED_UNREAD}) unread) as unread,
                (select until from chat_mutes

@@ -1,17 +1,9 @@
 const palette = require('@lukoshko/core/palette.json');
-const { withEntitlementsPlist } = require('expo/config-plugins');
 
 const { env } = process;
 const picture = (name) => require.resolve(`./src/assets/${name}.png`);
 
 const CAMERA = 'Камера нужна, чтобы отправить фото в чат.';
-
-// expo-notifications claims the right to remote push, and our notices are local.
-const withoutRemotePush = (config) =>
-  withEntitlementsPlist(config, (entitlements) => {
-    delete entitlements.modResults['aps-environment'];
-    return entitlements;
-  });
 
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
@@ -47,7 +39,7 @@ module.exports = {
   },
   web: { output: 'single', lang: 'ru' },
   plugins: [
-    withoutRemotePush,
+    require.resolve('./without-remote-push'),
     ['expo-router', { sitemap: false }],
     ['expo-splash-screen', { image: picture('emblem'), imageWidth: 240, backgroundColor: palette.white }],
     ['expo-localization', { supportedLocales: ['ru'] }],

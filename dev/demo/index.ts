@@ -1,4 +1,4 @@
-import { rows, type Database, type Db } from '@lukoshko/server/db/database';
+import { inTurn, rows, type Database, type Db } from '@lukoshko/server/db/database';
 import { sql } from 'drizzle-orm';
 import type { DevServer } from '../server/create';
 import { recall, remember } from '../server/memory';
@@ -30,25 +30,15 @@ async function clearUnfinished(db: Db): Promise<void> {
   await db.execute(sql`truncate dev.memory, pgboss.job, ${sql.join(names, sql`, `)} restart identity`);
 }
 
-/** Servers that start together take turns, so that none mistakes a load under way for an interrupted one. */
-async function inTurn(db: Database, act: () => Promise<void>): Promise<void> {
-  const client = await db.$client.connect();
-  try {
-    await client.query("select pg_advisory_lock(hashtext('dev.demo'))");
-    await act();
-  } finally {
-    client.release(true);
-  }
-}
-
+// Servers that start together take turns, so that none mistakes a load under way for an interrupted one.
 export function clearUnfinishedDemo(db: Database): Promise<void> {
-  return inTurn(db, () => clearUnfinished(db));
+  return inTurn(db, 'demo', () => clearUnfinished(db));
 }
 
 /** Fills an empty database with the demo shop, and leaves any other alone. */
 export function loadDemo(server: DevServer, onStart?: () => void): Promise<void> {
   const { shop } = server;
-  return inTurn(shop.db, async () => {
+  return inTurn(shop.db, 'demo', async () => {
     await clearUnfinished(shop.db);
     if (await isInUse(shop.db)) return;
 

@@ -1,6 +1,5 @@
 import { bindRoutes } from '@lukoshko/client';
 import { DAY, later, shopRoutes } from '@lukoshko/core';
-import { randomUUID } from 'node:crypto';
 import { fakeShop } from '../../fake';
 import { addFakeProduct } from '../../fake/browsing';
 import { add } from '../../fake/records';
@@ -24,7 +23,7 @@ export async function furnishedShop() {
       reviewed: product,
       bought: product,
       variant: product.variants[0],
-      photo: { id: randomUUID() },
+      photo: { id: (await api.uploadChatPhoto({ file: new Blob([]) })).photoUrl.split('/').at(-1) },
     },
     deal: add(state.deals, {
       title: 'Зимние скидки',

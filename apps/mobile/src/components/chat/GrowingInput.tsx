@@ -3,7 +3,7 @@ import { StyleSheet, Text, TextInput, View } from 'react-native';
 import { MAX_FONT_SCALE, palette } from '@/constants/theme';
 import { INPUT_STYLE } from '../common';
 
-const LETTERING = { fontSize: INPUT_STYLE.fontSize, lineHeight: 22, paddingVertical: 10, paddingHorizontal: 14 };
+const LETTERING = { fontSize: INPUT_STYLE.fontSize, lineHeight: 22, paddingVertical: 11, paddingHorizontal: 14 };
 const MAX_LINES = 5;
 
 /** A field that grows with its text. An unseen copy of the text sets its height, which a browser's field can't do itself. */

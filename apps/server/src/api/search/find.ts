@@ -8,6 +8,7 @@ import { lookUp } from './look-up';
 import { readingsOf, shareRoot } from './readings';
 import { titleScorer } from './relevance';
 import { rootsOf } from './roots';
+import { isTitleWord } from './titles';
 import { skuLexeme } from './words';
 
 export interface Matches extends Candidates {
@@ -23,7 +24,7 @@ export async function findAsTyped(db: Db, mirror: Mirror, text: string): Promise
   const scorers = readings.map((reading) =>
     titleScorer(
       vocabulary,
-      reading.map((word) => vocabulary.formsOf(word)),
+      reading.filter(isTitleWord).map((word) => vocabulary.formsOf(word)),
     ),
   );
   const relevanceOf = (good: Good): number => {

@@ -31,13 +31,18 @@ export type Token = number;
 export const wordIdOf = (token: Token): number => token >> 2;
 export const roleOf = (token: Token): number => token & 3;
 
+/** Model numbers are left to the database: a large catalogue has more of them than of words. */
+export const isTitleWord = (word: string): boolean => !/^\d{4}/.test(word);
+
 /** Gives each distinct word an id, and works out once what searches need to know of it. */
 export class TitleReader {
   readonly words: TitleWord[] = [];
   private readonly byText = new Map<string, TitleWord>();
 
   read(title: string, brand: string): Token[] {
-    const words = splitWords(title).map((word) => this.wordFor(word));
+    const words = splitWords(title)
+      .filter(isTitleWord)
+      .map((word) => this.wordFor(word));
     const brandWords = splitWords(brand).map((word) => this.wordFor(word));
     const preposition = words.findIndex(({ text }, place) => place > 0 && isPreposition(text));
     const own = preposition < 0 ? words : words.slice(0, preposition);

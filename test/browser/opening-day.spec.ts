@@ -1,6 +1,6 @@
 import { plainPhoto } from '../support/chat';
 import { openSite } from '../support/release';
-import { write } from './support/chat-steps';
+import { write } from './support/chat';
 import { test as base, button, expect, seen } from './support/fixtures';
 import { choose, fill, save } from './support/office-forms';
 import { applyCode, confirmOrder, expectBonuses, field, link, signIn } from './support/steps';

@@ -11,6 +11,14 @@ export async function settled(page) {
   }
 }
 
+/** Presses a button, if this state of the screen has it, and lets its sheet rise. */
+export async function openSheet(page, name) {
+  const opener = page.getByRole('button', { name });
+  if (!(await opener.isVisible())) return;
+  await opener.click();
+  await page.waitForTimeout(1000);
+}
+
 /** Faults of a phone screen that axe doesn't look for. */
 export function phoneFaults(page) {
   return page.evaluate(() => {

@@ -1,4 +1,4 @@
-/** Every screen of the app as [name, address, who opens it], given the ids of some records. */
+/** Every screen of the app as [name, address, who opens it, a button that opens a sheet], given the ids of some records. */
 export function appScreens(ids) {
   return [
     ['welcome', '/welcome', 'guest'],
@@ -50,6 +50,10 @@ export function appScreens(ids) {
     ['faq', '/faq'],
     ['faq-answer', `/faq/${ids.question}`],
     ['terms', '/legal/terms'],
+    ['one-tap', `/product/${ids.product}`, 'mother', /^Купить сейчас/],
+    ['filters', '/products', 'mother', /^Фильтры/],
+    ['destination', '/cart', 'mother', /^Доставка/],
+    ['spend-code', '/card', 'mother', /^Потратить/],
     ['unknown-link', '/no-such-screen'],
-  ].map(([name, path, who = 'mother']) => ({ name, path, who }));
+  ].map(([name, path, who = 'mother', press]) => ({ name, path, who, press }));
 }

@@ -6,7 +6,7 @@ import { openApp, openOffice } from '../browser/support/pages';
 import { addShopper } from '../support/people';
 import { openShop } from '../support/shop';
 import { tourDemo } from './demo';
-import { settled } from './inspect';
+import { openSheet, settled } from './inspect';
 
 const SMALL = { width: 320, height: 640 };
 const DATA = /\/api\/(?!media|uploads)/;
@@ -75,10 +75,13 @@ async function shootApp(look, { people, screens }) {
     );
     // A request may be dropped by the next navigation.
     if (answer) await page.route(DATA, (route) => answer(route).catch(() => undefined));
-    for (const { name, path } of screens.filter((screen) => screen.who === who && wanted.includes(screen.name))) {
+    for (const { name, path, press } of screens.filter(
+      (screen) => screen.who === who && wanted.includes(screen.name),
+    )) {
       await page.goto(path);
       await wait(page);
       if (after) await after(page, network).then(() => wait(page));
+      if (press) await openSheet(page, press);
       await page.screenshot({ path: `screenshots/${look}/${name}.png` });
       network.restore();
     }

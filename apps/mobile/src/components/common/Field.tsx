@@ -21,6 +21,7 @@ interface Props<Values extends FieldValues, Parsed> extends TextInputProps {
 export const INPUT_STYLE = {
   flex: 1,
   minWidth: 0,
+  minHeight: 44,
   paddingVertical: 12,
   fontSize: 16,
   color: palette.ink,

@@ -21,7 +21,7 @@ export function TabBar({
   badges,
 }: BottomTabBarProps & { badges: Record<string, number> }): ReactNode {
   return (
-    <View className="absolute -left-px -right-px bottom-0 overflow-hidden rounded-t-3xl border border-b-0 border-line">
+    <View className="absolute inset-x-0 bottom-0 overflow-hidden rounded-t-3xl border border-b-0 border-line">
       <BlurView intensity={40} tint="light" style={StyleSheet.absoluteFill} />
       <View
         role="tablist"

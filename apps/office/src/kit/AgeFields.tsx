@@ -1,4 +1,4 @@
-import { formatAge, MAX_AGE_MONTHS } from '@lukoshko/core';
+import { formatExactAge, MAX_AGE_MONTHS } from '@lukoshko/core';
 import { Input, Select } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { FieldRow } from './FieldRow';
@@ -6,10 +6,6 @@ import { useField } from './fields';
 
 const ALL_AGES = Array.from({ length: MAX_AGE_MONTHS + 1 }, (_, months) => months);
 const isUsual = (months: number): boolean => months < 12 || months % (months < 36 ? 6 : 12) === 0;
-
-function exactAge(months: number): string {
-  return months > 12 && months % 12 > 0 ? `${formatAge(months)} ${formatAge(months % 12)}` : formatAge(months);
-}
 
 function AgeField({ name, label }: { name: string; label: string }): ReactNode {
   const field = useField(name);
@@ -20,7 +16,7 @@ function AgeField({ name, label }: { name: string; label: string }): ReactNode {
       label={label}
       placeholder="Не указан"
       clearable
-      data={ages.map((months) => ({ value: String(months), label: exactAge(months) }))}
+      data={ages.map((months) => ({ value: String(months), label: formatExactAge(months) }))}
       value={field.value?.toString() ?? null}
       onChange={(months) => field.onChange(months === null ? null : Number(months))}
     />

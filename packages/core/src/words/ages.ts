@@ -8,6 +8,11 @@ export function formatAge(months: number): string {
     : counted(Math.floor(months / 12), ['год', 'года', 'лет']);
 }
 
+/** «1 год 6 месяцев». */
+export function formatExactAge(months: number): string {
+  return months > 12 && months % 12 > 0 ? `${formatAge(months)} ${formatAge(months % 12)}` : formatAge(months);
+}
+
 function afterPreposition(months: number): string {
   return months < 36 && months % 12 !== 0
     ? counted(months, ['месяца', 'месяцев', 'месяцев'])

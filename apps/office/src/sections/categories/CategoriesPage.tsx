@@ -11,7 +11,7 @@ import { Art } from '../../kit/Art';
 import { SelectField, SortField, TextField } from '../../kit/fields';
 import { Page } from '../../kit/Page';
 import { RecordEditor } from '../../kit/RecordEditor';
-import { IconField } from './IconField';
+import { IconField } from '../../kit/IconField';
 
 const isWithin = (branch: Branch, id: string): boolean => branch.trail.some((step) => step.id === id);
 

@@ -1,4 +1,4 @@
-import { formatAge } from '@lukoshko/core';
+import { formatExactAge } from '@lukoshko/core';
 import { Button, Group, Stack, Text, Title } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -8,11 +8,6 @@ import { formatDate } from '../../kit/formats';
 import { Loaded } from '../../kit/Loaded';
 
 const SEX_TITLES = { m: 'Мальчик', f: 'Девочка', unset: 'Пол не указан' };
-
-/** «1 год 10 месяцев»: to a doctor the months matter. */
-function exactAge(months: number): string {
-  return months > 12 && months % 12 > 0 ? `${formatAge(months)} ${formatAge(months % 12)}` : formatAge(months);
-}
 
 export function AboutChild({ roomId }: { roomId: string }): ReactNode {
   // Each reading is audited, so there is one for each opening of the room and none in the background.
@@ -32,7 +27,7 @@ export function AboutChild({ roomId }: { roomId: string }): ReactNode {
               <Title order={3} size="h5">
                 {name}
               </Title>
-              <Text size="sm">{exactAge(ageMonths)}</Text>
+              <Text size="sm">{formatExactAge(ageMonths)}</Text>
             </div>
           </Group>
           <Text size="sm" c="dimmed">

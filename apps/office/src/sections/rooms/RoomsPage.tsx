@@ -9,7 +9,7 @@ import { formatMoment } from '../../kit/formats';
 import { Page } from '../../kit/Page';
 import { Pictured } from '../../kit/Pictured';
 import { RecordEditor } from '../../kit/RecordEditor';
-import { IconField } from '../categories/IconField';
+import { IconField } from '../../kit/IconField';
 
 export default function RoomsPage(): ReactNode {
   return (

@@ -1,8 +1,8 @@
 import type { IconName } from '@lukoshko/core';
 import { ActionIcon, Group, Input } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { Art } from '../../kit/Art';
-import { useField } from '../../kit/fields';
+import { Art } from './Art';
+import { useField } from './fields';
 
 const ICONS = Object.entries({
   pram: 'Коляска',

@@ -10,7 +10,7 @@ import { openShop } from '../support/shop';
 
 const shop = await openShop();
 afterAll(shop.close);
-const { tokens, load, named, rowVersions } = await addImporter(shop);
+const { api, tokens, load, named, rowVersions } = await addImporter(shop);
 const causes = ({ problems }) => problems.map(({ line, cause }) => `${line} ${cause}`);
 
 describe('YML', () => {
@@ -201,4 +201,15 @@ describe('a broken file is refused, and neither it nor its sound neighbour chang
     expect(run.failure).toContain('z.bin');
     expect(await rowVersions()).toEqual(before);
   });
+});
+
+test('an upload that is cut short is refused, and adds no file', async () => {
+  const { id } = await api.createImport({ body: {} });
+  const answer = await fetch(`${shop.url}/staff/imports/${id}/files`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${tokens.accessToken}`, 'content-type': 'multipart/form-data; boundary=x' },
+    body: '--x\r\nContent-Disposition: form-data; name="file"; filename="a.csv"\r\n\r\nНазвание',
+  });
+  expect(await answer.json()).toMatchObject({ reason: 'import_broken' });
+  expect((await api.getImport({ params: { id } })).fileNames).toEqual([]);
 });

@@ -5,7 +5,7 @@ export const tag = (name, ...content) => `<${name}>${content.join('')}</${name}>
 export const entry = (kind, id, title, ...rest) =>
   tag(kind, tag('Ид', id), title ? tag('Наименование', title) : '', ...rest);
 
-export const commerceMl = (body, date = '') =>
+const commerceMl = (body, date = '') =>
   `<?xml version="1.0"?>\n<КоммерческаяИнформация xmlns="urn:1C.ru:commerceml_2" ДатаФормирования="${date}">\n${body}\n</КоммерческаяИнформация>`;
 
 export const catalogue = (products, classifier = '') =>

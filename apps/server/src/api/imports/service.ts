@@ -44,6 +44,8 @@ export async function addFile(shop: Shop, id: string, upload: MultipartFile): Pr
   const draft = path.join(folder, `.${randomUUID()}`);
   await mkdir(folder, { recursive: true });
   try {
+    // A stream that has already failed would never end the pipeline.
+    if (upload.file.destroyed) throw new Refusal('import_broken');
     await pipeline(upload.file, createWriteStream(draft)).catch((error: NodeJS.ErrnoException) => {
       // A fault of the disk is ours; any other is a form that was cut short.
       throw error.syscall ? error : new Refusal('import_broken');

@@ -15,6 +15,9 @@ const MAX_STRINGS_BYTES = 150 * 1024 ** 2;
 const MAX_SHEETS = 200;
 const MAX_COLUMNS = 500;
 
+type Parts = Pick<Archive, 'read' | 'sizes'>;
+type Strings = (index: number) => string;
+
 function elements(bytes: AsyncIterable<Buffer>, wanted: string): AsyncGenerator<XmlElement> {
   return xmlRecords(decoded(bytes), { isRecord: ({ name }) => name === wanted });
 }
@@ -26,18 +29,31 @@ function stringOf(item: XmlElement): string {
     .replace(/_x([\dA-F]{4})_/g, (_, code: string) => String.fromCharCode(parseInt(code, 16)));
 }
 
-function valueOf(cell: XmlElement, strings: string[]): Amount {
+/** Kept as bytes: as strings they would make the heap grow to several times their size. */
+async function readStrings(archive: Parts): Promise<Strings> {
+  const size = archive.sizes.get(STRINGS) ?? 0;
+  if (size > MAX_STRINGS_BYTES) throw new Refusal('import_too_large');
+  const bytes = Buffer.alloc(size);
+  const starts = [0];
+  let end = 0;
+  if (size > 0)
+    for await (const item of elements(archive.read(STRINGS), 'si'))
+      starts.push((end += bytes.write(stringOf(item), end)));
+  return (index) => bytes.toString('utf8', starts[index] ?? 0, starts[index + 1] ?? 0);
+}
+
+function valueOf(cell: XmlElement, strings: Strings): Amount {
   const { t: type = 'n' } = cell.attributes;
   if (type === 'inlineStr') return all(cell, 'is').map(stringOf).join('');
   const value = textOf(cell, 'v');
   if (!value) return '';
-  if (type === 's') return strings[Number(value)] ?? '';
+  if (type === 's') return strings(Number(value));
   if (type === 'b') return String(value === '1');
   // Excel shows 15 digits, and stores 1299.9 as 1299.9000000000001.
   return type === 'n' && Number.isFinite(Number(value)) ? Number(Number(value).toPrecision(15)) : value;
 }
 
-function cellsOf(row: XmlElement, strings: string[]): Amount[] {
+function cellsOf(row: XmlElement, strings: Strings): Amount[] {
   const cells: Amount[] = [];
   for (const cell of all(row, 'c')) {
     const letters = /^[A-Z]+/.exec(cell.attributes.r ?? '')?.[0];
@@ -50,12 +66,8 @@ function cellsOf(row: XmlElement, strings: string[]): Amount[] {
 }
 
 /** A workbook's visible sheets, each streamed when asked for. */
-export async function xlsxSheets(file: string, archive: Pick<Archive, 'read' | 'sizes'>): Promise<Sheet[]> {
-  if ((archive.sizes.get(STRINGS) ?? 0) > MAX_STRINGS_BYTES) throw new Refusal('import_too_large');
-  const strings: string[] = [];
-  if (archive.sizes.has(STRINGS))
-    for await (const item of elements(archive.read(STRINGS), 'si')) strings.push(stringOf(item));
-
+export async function xlsxSheets(file: string, archive: Parts): Promise<Sheet[]> {
+  const strings = await readStrings(archive);
   const titles = new Map<string | undefined, string>();
   for await (const { attributes } of elements(archive.read('xl/workbook.xml'), 'sheet')) {
     const link = Object.entries(attributes).find(([name]) => name.endsWith(':id'))?.[1];

@@ -288,3 +288,28 @@ test('popular is by units ordered in 30 days, less cancelled orders, and then by
   expect(await after(30 * 24 - 1)).toBe('БАВГ');
   expect(await after(2)).toBe('АБВГ');
 });
+
+test('the feed pages through a large catalogue in the same order as the list', async () => {
+  await transaction(shop.db, async (tx) => {
+    const { rows } = await tx.$client.query(
+      `with made as (insert into products (title, age_min_months, rating_avg)
+                     select 'Кубик', n % 4 * 50, n % 5 from generate_series(1, 1200) n returning id),
+            offered as (insert into variants (product_id, price) select id, 5000 from made returning id),
+            stocked as (insert into stock (variant_id, location, on_hand) select id, 'online', 1 from offered)
+       select id from made`,
+    );
+    await refreshListing(
+      tx,
+      rows.map(({ id }) => id),
+      shop.clock.now(),
+    );
+  });
+  let [cursor, seen] = [undefined, 0];
+  do {
+    const query = { ageMonths: 60, limit: 100, cursor };
+    const { items, nextCursor } = await shop.guest.listProducts({ query: { ...query, inStock: true } });
+    expect(await popularTiles(shop, query)).toEqual({ items, nextCursor });
+    [cursor, seen] = [nextCursor, seen + items.length];
+  } while (cursor);
+  expect(seen).toBeGreaterThanOrEqual(600);
+});

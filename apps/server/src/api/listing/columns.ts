@@ -5,7 +5,8 @@ export class Column {
   private values = new Int32Array();
 
   at(index: number): number {
-    return this.values[index] ?? 0;
+    // Reading past the end would make V8 compile every read to slower code.
+    return index < this.values.length ? (this.values[index] as number) : 0;
   }
 
   set(index: number, value: number): void {

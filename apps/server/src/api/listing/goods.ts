@@ -33,9 +33,9 @@ export function bandBits(isIncluded: (band: (typeof AGE_BANDS)[number]) => boole
   return AGE_BANDS.reduce((bits, band, place) => (isIncluded(band) ? bits | (1 << place) : bits), 0);
 }
 
-/** What it takes to filter, count and order the goods on sale. */
+/** The tiles of the goods on sale, and what it takes to filter, count and order them. */
 export class Goods {
-  readonly ids: string[] = [];
+  readonly tiles: Tile[] = [];
   readonly seqs: number[] = [];
   readonly price = new Column();
   readonly inStock = new Column();
@@ -64,7 +64,8 @@ export class Goods {
   private readonly categoryNumbers = new Numbering<string | null>();
   private readonly combinationNumbers = new Numbering<string>();
   /** Built when needed, and again only after goods came or went, or changed their words or category. */
-  private indexes: { all?: Good[]; byCategory?: Good[][]; vocabulary?: Vocabulary } = {};
+  private indexes: { all?: Good[]; byPopularity?: Good[]; byCategory?: Good[][]; vocabulary?: Vocabulary } = {};
+  private isRanked = false;
 
   put({ seq, onSale, tile, variants, unitsOrdered }: ListedProduct): void {
     if (!onSale) return this.remove(seq);
@@ -77,9 +78,10 @@ export class Goods {
 
     const [ageFrom, ageTo] = ageOf(tile);
     const rating = Math.round(tile.ratingAvg * 100);
-    this.ids[good] = tile.id;
     this.onSale.set(good, 1);
     this.category.set(good, category);
+    // One copy of a category's id serves all its goods.
+    this.tiles[good] = Object.assign(tile, { categoryId: this.categoryOf(good) });
     this.tokens.set(good, tokens);
     this.price.set(good, tile.price);
     this.inStock.set(good, Number(tile.inStock));
@@ -91,6 +93,7 @@ export class Goods {
       bandBits(({ from, to }) => ageFrom <= to && ageTo >= from),
     );
     this.popularity.set(good, Math.min(unitsOrdered, COUNTS - 1) * RATINGS + rating);
+    this.isRanked = false;
     this.esteem.set(good, rating * COUNTS + Math.min(tile.ratingCount, COUNTS - 1));
     this.variants.set(
       good,
@@ -111,6 +114,15 @@ export class Goods {
 
   all(): Good[] {
     return (this.indexes.all ??= this.withSeqs(this.seqs));
+  }
+
+  /** The most popular last. The list is kept, since sorting one that is nearly in order takes a single pass. */
+  byPopularity(): Good[] {
+    const { indexes, popularity, seqs } = this;
+    if (this.isRanked && indexes.byPopularity) return indexes.byPopularity;
+    this.isRanked = true;
+    indexes.byPopularity ??= [...this.all()];
+    return indexes.byPopularity.sort((a, b) => popularity.at(a) - popularity.at(b) || (seqs[a] ?? 0) - (seqs[b] ?? 0));
   }
 
   withSeqs(seqs: number[]): Good[] {

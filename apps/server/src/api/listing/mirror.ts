@@ -12,7 +12,7 @@ import { refreshFound } from './refresh';
 import { CategoryTree } from './tree';
 
 // Counting the facets of a large category in SQL reads every variant in it on every request. So each process keeps
-// a copy of what filters need, and before every use asks the database what has been committed since it last asked.
+// a copy of the listing, and before every use asks the database what has been committed since it last asked.
 // The copy is never older than the request that reads it, and it needs neither a time limit nor a notification.
 
 const BATCH = 500;
@@ -60,6 +60,8 @@ export class Mirror {
   readonly goods = new Goods();
   tree = new CategoryTree([]);
   synonyms: SynonymRule[] = [];
+  /** Replaced after any change, so that what was worked out from the mirror can be tied to it. */
+  edition = {};
   private seen = { snapshot: NOTHING_SEEN, stamp: '' };
   private running: Promise<unknown> = Promise.resolve();
   private waiting?: Promise<void>;
@@ -89,6 +91,7 @@ export class Mirror {
     for (let start = 0; start < ids.length; start += BATCH) await this.readGoods(db, ids.slice(start, start + BATCH));
     if (hasNewTexts) this.goods.dropIndexes();
     if (stamp !== this.seen.stamp) await this.readSmallTables(db);
+    if (ids.length > 0 || hasNewTexts || stamp !== this.seen.stamp) this.edition = {};
     this.seen = { snapshot, stamp };
   }
 

@@ -1,4 +1,4 @@
-import type { Page, PageQuery, ProductSort } from '@lukoshko/core';
+import type { Page, PageQuery, ProductSort, Tile } from '@lukoshko/core';
 import { badCursor } from '../../db/paging';
 import type { Good, Goods } from './goods';
 
@@ -29,7 +29,15 @@ interface Place {
   seq: number;
 }
 
-const inOrder = (a: Place, b: Place): number => b.weight - a.weight || b.seq - a.seq;
+type Entry = Place & { good: Good };
+
+/** Puts an entry in its place, and once there are `size` of them, returns the one that a newcomer must beat. */
+function rank(best: Entry[], entry: Entry, size: number): Place | undefined {
+  const above = best.findLastIndex(({ weight, seq }) => (weight - entry.weight || seq - entry.seq) > 0);
+  best.splice(above + 1, 0, entry);
+  if (best.length > size) best.pop();
+  return best[size - 1];
+}
 
 function placeOf(cursor: string | undefined): Place {
   if (!cursor) return { weight: Infinity, seq: 0 };
@@ -39,40 +47,38 @@ function placeOf(cursor: string | undefined): Place {
 }
 
 /**
- * The product ids of one page, picked without sorting the rest. A cursor is a place in the order, so goods that come
+ * One page, picked without sorting the rest. A cursor is a place in the order, so goods that come
  * or go shift nothing.
  */
 export function pickPage(
   goods: Goods,
   { found, relevanceOf, admits }: Candidates,
   { sort, limit, cursor }: PageQuery & { sort?: ProductSort },
-): Page<string> {
+): Page<Tile> {
   const { column, sign } = ORDERS[sort ?? 'popular'];
   const values = goods[column];
+  const byStanding = column === 'popularity';
   const start = placeOf(cursor);
-  const best: (Place & { good: Good })[] = [];
-  let [leastWeight, leastSeq] = [-Infinity, 0];
+  const best: Entry[] = [];
+  let least: Place = { weight: -Infinity, seq: 0 };
   // From the end, where the newer goods are, so that few of those that follow displace them.
   for (let index = found.length - 1; index >= 0; index -= 1) {
     const good = found[index] ?? 0;
     let weight = sign * values.at(good);
-    if (column === 'popularity') {
+    if (byStanding) {
       const relevance = !sort && relevanceOf ? relevanceOf(good) : 0;
       weight += (2 * relevance - pointsOf(relevance) + goods.inStock.at(good) * WHOLLY_IN_TITLE) * 2 ** 31;
     }
-    if (weight < leastWeight || weight > start.weight) continue;
+    if (weight < least.weight || weight > start.weight) continue;
     const seq = goods.seqs[good] ?? 0;
-    if ((weight === leastWeight && seq < leastSeq) || (weight === start.weight && seq >= start.seq)) continue;
+    if ((weight === least.weight && seq < least.seq) || (weight === start.weight && seq >= start.seq)) continue;
     if (admits && !admits(good)) continue;
-    const entry = { weight, seq, good };
-    best.splice(best.findLastIndex((other) => inOrder(other, entry) < 0) + 1, 0, entry);
     // One more than the page is kept, to tell whether another page follows.
-    if (best.length > limit + 1) best.pop();
-    if (best.length > limit) ({ weight: leastWeight, seq: leastSeq } = best[limit] ?? entry);
+    least = rank(best, { weight, seq, good }, limit + 1) ?? least;
   }
   const last = best.length > limit && best[limit - 1];
   return {
-    items: best.slice(0, limit).map(({ good }) => goods.ids[good] ?? ''),
+    items: best.slice(0, limit).map(({ good }) => goods.tiles[good] as Tile),
     nextCursor: last ? `${last.weight}_${last.seq}` : null,
   };
 }

@@ -1,14 +1,15 @@
-import type { Page, PageQuery, ProductList, ProductQuery, Tile } from '@lukoshko/core';
+import type { Facets, Page, PageQuery, ProductList, ProductQuery, Tile } from '@lukoshko/core';
 import { sql } from 'drizzle-orm';
+import { anyId } from '../../db/any-id';
 import { rows } from '../../db/database';
 import type { Shop } from '../../shop';
 import { findGoods, type Matches } from '../search/find';
 import { recordMiss } from '../search/misses';
 import type { Good } from './goods';
+import { LargeResults } from './large-results';
 import { currentMirror, type Mirror } from './mirror';
 import { pickPage } from './order';
-import { sift } from './sift';
-import { tilesOf } from './tiles';
+import { Sieve } from './sieve';
 
 /** The goods that the list is about, before the filters that have facets. */
 async function scopeOf(shop: Shop, mirror: Mirror, query: ProductQuery): Promise<Matches> {
@@ -37,12 +38,27 @@ async function scopeOf(shop: Shop, mirror: Mirror, query: ProductQuery): Promise
   };
 }
 
+type Sifted = Matches & { facets: Facets; examined: number };
+
+/** Each page and sort of a large list needs the same filtering. It is kept until anything in the catalogue changes. */
+const largeLists = new WeakMap<Mirror['edition'], LargeResults<Sifted>>();
+
 export async function listProducts(shop: Shop, query: ProductQuery): Promise<ProductList> {
+  const { sort, limit, cursor, ...filters } = query;
   const mirror = await currentMirror(shop);
-  const { found, relevanceOf, searchedInstead = null } = await scopeOf(shop, mirror, query);
-  const { kept, facets } = sift(mirror.goods, found, query);
-  const { items, nextCursor } = pickPage(mirror.goods, { found: kept, relevanceOf }, query);
-  return { total: kept.length, items: await tilesOf(shop.db, items), nextCursor, facets, searchedInstead };
+  const kept = largeLists.get(mirror.edition) ?? new LargeResults<Sifted>(({ examined }) => examined);
+  largeLists.set(mirror.edition, kept);
+
+  async function sift(): Promise<Sifted> {
+    const scope = await scopeOf(shop, mirror, query);
+    const sieve = new Sieve(mirror.goods, query);
+    return { ...scope, found: sieve.sift(scope.found), facets: sieve.facets(), examined: scope.found.length };
+  }
+
+  // The mirror doesn't follow which goods are in a deal.
+  const sifted = await (query.dealId ? sift() : kept.get(filters, sift));
+  const { found, facets, searchedInstead = null } = sifted;
+  return { ...pickPage(mirror.goods, sifted, { sort, limit, cursor }), total: found.length, facets, searchedInstead };
 }
 
 /** The feed: goods in stock, the most ordered first. */
@@ -53,8 +69,12 @@ export async function popularTiles(
   const { goods } = await currentMirror(shop);
   const admits = (good: Good): boolean =>
     goods.inStock.at(good) === 1 && (ageMonths === undefined || goods.suitsAge(good, ageMonths));
-  const { items, nextCursor } = pickPage(goods, { found: goods.all(), admits }, page);
-  return { items: await tilesOf(shop.db, items), nextCursor };
+  const ranked = goods.byPopularity();
+  // The top few hundred nearly always fill the page.
+  for (let top = 500; ; top *= 8) {
+    const picked = pickPage(goods, { found: ranked.slice(-top), admits }, page);
+    if (picked.nextCursor || top >= ranked.length) return picked;
+  }
 }
 
 /** The tiles of those of these products that are on sale, for favourites and wish lists. */
@@ -62,5 +82,9 @@ export async function tilesById(shop: Shop, productIds: string[]): Promise<Map<s
   if (productIds.length === 0) return new Map();
   // It reprices the listing if a deal has just begun or ended.
   await currentMirror(shop);
-  return new Map((await tilesOf(shop.db, productIds)).map((tile) => [tile.id, tile]));
+  const listed = await rows<{ tile: Tile }>(
+    shop.db,
+    sql`select tile from listing where on_sale and product_id = ${anyId(productIds)}`,
+  );
+  return new Map(listed.map(({ tile }) => [tile.id, tile]));
 }

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { array, rows, type Db } from '../../db/database';
 import { found } from '../../db/errors';
 import type { Good, Goods } from '../listing/goods';
+import { LargeResults } from '../listing/large-results';
 import { rootsOf } from './roots';
 import type { Vocabulary } from './vocabulary';
 
@@ -13,9 +14,7 @@ interface Hits {
 
 // A word such as «детский» makes the database read most of its table, so the latest such answers are kept. They hold
 // no price or stock, and they go with their vocabulary, which is replaced whenever any product's words change.
-const BROAD_FROM = 3000;
-const MAX_BROAD = 32;
-const broadHits = new WeakMap<Vocabulary, Map<string, Hits>>();
+const broadHits = new WeakMap<Vocabulary, LargeResults<Hits>>();
 
 async function askDatabase(db: Db, goods: Goods, readings: string[][], sku: string): Promise<Hits> {
   const words = [...new Set(readings.flat())];
@@ -44,14 +43,8 @@ async function askDatabase(db: Db, goods: Goods, readings: string[][], sku: stri
 }
 
 /** The goods on sale that have every word of some reading, in any form, or that have this SKU. */
-export async function lookUp(db: Db, goods: Goods, readings: string[][], sku: string): Promise<Hits> {
-  const kept = broadHits.get(goods.vocabulary()) ?? new Map<string, Hits>();
+export function lookUp(db: Db, goods: Goods, readings: string[][], sku: string): Promise<Hits> {
+  const kept = broadHits.get(goods.vocabulary()) ?? new LargeResults<Hits>((hits) => hits.found.length);
   broadHits.set(goods.vocabulary(), kept);
-  const key = JSON.stringify([readings, sku]);
-  const hits = kept.get(key) ?? (await askDatabase(db, goods, readings, sku));
-  // A map keeps its keys in the order set, so the one unused for longest comes first.
-  kept.delete(key);
-  if (hits.found.length >= BROAD_FROM) kept.set(key, hits);
-  if (kept.size > MAX_BROAD) kept.delete(kept.keys().next().value ?? key);
-  return hits;
+  return kept.get([readings, sku], () => askDatabase(db, goods, readings, sku));
 }

@@ -3,7 +3,6 @@ import type { Shop } from '../../shop';
 import type { Good } from '../listing/goods';
 import { currentMirror } from '../listing/mirror';
 import { pickPage, pointsOf, WHOLLY_IN_TITLE } from '../listing/order';
-import { tilesOf } from '../listing/tiles';
 import { findGoods, type Matches } from './find';
 import { titleScorer } from './relevance';
 import { inOtherLayout } from './scripts';
@@ -85,6 +84,6 @@ export async function suggest(shop: Shop, text: string): Promise<Suggestions> {
     categories: [...new Set([...named.map(({ id }) => id), ...holding])]
       .flatMap((id) => tree.get(id) ?? [])
       .slice(0, SHOWN.categories),
-    products: await tilesOf(shop.db, pickPage(mirror.goods, matches, { limit: SHOWN.products }).items),
+    products: pickPage(mirror.goods, matches, { limit: SHOWN.products }).items,
   };
 }

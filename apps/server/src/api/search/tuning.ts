@@ -7,7 +7,6 @@ import { byOffset } from '../../db/paging';
 import { serve } from '../../http/domain';
 import { currentMirror } from '../listing/mirror';
 import { pickPage } from '../listing/order';
-import { tilesOf } from '../listing/tiles';
 import { findAsTyped } from './find';
 import { missedSearches, synonyms } from './tables';
 
@@ -44,7 +43,7 @@ export const tuningEndpoints = serve(searchTuningRoutes, {
   async trySearch(shop, { query }) {
     const mirror = await currentMirror(shop);
     const matches = await findAsTyped(shop.db, mirror, query.q);
-    const [first] = await tilesOf(shop.db, pickPage(mirror.goods, matches, { limit: 1 }).items);
+    const [first] = pickPage(mirror.goods, matches, { limit: 1 }).items;
     return { total: matches.found.length, example: first?.title ?? null };
   },
   listMissedSearches: ({ db }, { query }) =>

@@ -83,8 +83,8 @@ test('a guest narrows a category with filters, sorts it and scrolls to its end',
   }).toPass();
 
   await button(page, 'Фильтры').click();
-  await page.getByRole('checkbox', { name: '62 · 10' }).click();
-  await page.getByRole('checkbox', { name: 'Пушок · 5' }).click();
+  await page.getByRole('checkbox', { name: '62 (10)' }).click();
+  await page.getByRole('checkbox', { name: 'Пушок (5)' }).click();
   await field(page, 'Цена до, ₽').fill('500');
   await button(page, 'Показать 3 товара').click();
   await expect(link(page, '₽')).toHaveCount(3);

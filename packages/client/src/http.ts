@@ -13,7 +13,8 @@ function asForm(file: UploadFile): FormData {
 
 async function refusalFrom({ data }: AxiosResponse<unknown>): Promise<Refusal> {
   const isJsonFile = data instanceof Blob && data.type.includes('json');
-  const body = refusalBody.safeParse(isJsonFile ? JSON.parse(await data.text()) : data).data;
+  // React Native's Blob has no text() of its own.
+  const body = refusalBody.safeParse(isJsonFile ? JSON.parse(await new Response(data).text()) : data).data;
   // Any other answer came from a proxy or a Wi-Fi sign-in page, and is no verdict of ours.
   return body ? new Refusal(body.reason as Reason, body) : new Refusal('offline');
 }

@@ -21,6 +21,14 @@ export function goToTab(href: string): void {
   else router.navigate(href);
 }
 
+const TAB_PATHS = ['/', '/catalogue', '/card', '/chats', '/profile'];
+
+/** Follows a notice's link. Pushing a tab would stack a second set of tabs. */
+export function openLink(href: string): void {
+  if (TAB_PATHS.includes(href)) goToTab(href);
+  else router.push(href);
+}
+
 /** The way on from most empty screens. */
 export const TO_CATALOGUE = { title: 'Открыть каталог', onPress: (): void => goToTab('/catalogue') };
 

@@ -7,6 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import { useEffect, useRef } from 'react';
 import {
   cancelOrder,
   orderListsKey,
@@ -43,17 +44,23 @@ export function useQuote(draft: OrderDraft): UseQueryResult<Quote> {
 
 /** Places an order and opens it, on top of this screen or in its place. */
 export function usePlaceOrder(open: 'push' | 'replace'): Action<OrderDraft, Order> {
+  // If she has left before the answer, the screen that she is on now isn't ours to replace.
+  const way = useRef(open);
+  useEffect(() => {
+    way.current = open;
+    return () => void (way.current = 'push');
+  }, [open]);
   return useMutation({
     ...placeOrder(useApi()),
     onSettled(order, error) {
       if (order) {
-        router[open](`/orders/${order.id}`);
+        router[way.current](`/orders/${order.id}`);
         const text =
           order.total > 0 ? `Оплата при получении: ${formatMoney(order.total)}.` : 'Доплачивать ничего не нужно.';
         celebrate({ icon: 'parcel', title: `Заказ № ${order.number} оформлен`, text });
       } else if (isRefusal(error, 'key_reused')) {
         // An earlier try, whose reply was lost, went through.
-        router[open]('/orders');
+        router[way.current]('/orders');
         toast('Этот заказ уже оформлен');
       }
     },

@@ -1,4 +1,5 @@
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
+import { openLink } from './navigation';
 import { useEffect } from 'react';
 import { useServices } from '@/providers/services';
 import { toast } from '@/stores/overlays';
@@ -25,7 +26,7 @@ export function usePush(profileId: string | null): void {
     return push.onReceive(({ title, body, link }, how) => {
       // The screen that she is looking at shows the news itself.
       if (link === pathname || link === `/chat/${openRoomId}`) return;
-      if (how === 'tapped') router.push(link);
+      if (how === 'tapped') openLink(link);
       else toast(`${title}\n${body}`);
     });
   }, [push, profileId, pathname, openRoomId]);

@@ -16,12 +16,13 @@ void SplashScreen.preventAutoHideAsync();
 
 /** Reads all that the phone remembers, without touching the network. */
 async function restore(connection: Connection, cache: QueryClient): Promise<() => void> {
-  const [token] = await Promise.all([connection.accessToken().catch(() => null), restoreStores()]);
+  // A keychain that fails to answer is not an empty one.
+  const [token] = await Promise.all([connection.accessToken().catch(() => undefined), restoreStores()]);
   const { profileId } = useSession.getState();
   // The iOS keychain outlives an uninstall.
   if (token && !profileId) void connection.signOut();
   if (!profileId) await clearPersonalShelves();
-  else if (!token) await forgetPerson(cache);
+  else if (token === null) await forgetPerson(cache);
   return openShelves(cache);
 }
 

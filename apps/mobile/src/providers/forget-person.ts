@@ -6,6 +6,10 @@ import { clearPersonalShelves } from './shelves';
 /** Leaves nothing of the last person for the next one to see or send. */
 export async function forgetPerson(cache: QueryClient): Promise<void> {
   forgetPersonalStores();
-  for (const query of cache.getQueryCache().findAll({ queryKey: [MINE] })) query.reset();
+  for (const query of cache.getQueryCache().findAll({ queryKey: [MINE] })) {
+    query.reset();
+    // A reset goes back to a query's initial data, and an order has some.
+    query.setState({ data: undefined, status: 'pending' });
+  }
   await clearPersonalShelves();
 }

@@ -13,6 +13,11 @@ export function formatDay(moment: string): string {
   return inRussian(moment, isThisYear(parseISO(moment)) ? 'd\u00a0MMMM' : 'd\u00a0MMMM yyyy');
 }
 
+/** «29 дек.», where there is little room. */
+export function formatShortDay(moment: string): string {
+  return inRussian(moment, 'd\u00a0MMM');
+}
+
 /** Follows the phone's choice of a 12- or 24-hour clock. */
 export function formatTime(moment: string): string {
   return inRussian(moment, getCalendars()[0]?.uses24hourClock === false ? 'h:mm BBBB' : 'HH:mm');

@@ -1,3 +1,5 @@
+import type { Tone } from '../brand/palette';
+
 export const ORDER_STATUSES = [
   'placed',
   'confirmed',
@@ -26,6 +28,16 @@ export const ORDER_STATUS_TITLES: Record<OrderStatus, string> = {
   shipped: 'В пути',
   delivered: 'Получен',
   cancelled: 'Отменён',
+};
+
+export const ORDER_STATUS_TONES: Record<OrderStatus, Tone> = {
+  placed: 'bonus',
+  confirmed: 'info',
+  assembling: 'gift',
+  ready: 'primary',
+  shipped: 'family',
+  delivered: 'neutral',
+  cancelled: 'error',
 };
 
 export function isOpenOrder(status: OrderStatus): boolean {

@@ -1,5 +1,5 @@
 import { byCursor, type ShopApi } from '@lukoshko/client';
-import { isOpenOrder, isOutage, type Order, type OrderDraft, type Page, type Quote } from '@lukoshko/core';
+import { isOpenOrder, isOutage, isRefusal, type Order, type OrderDraft, type Page, type Quote } from '@lukoshko/core';
 import { randomUUID } from 'expo-crypto';
 import { useSession } from '@/stores/session';
 import { keys } from '../keys';
@@ -50,7 +50,8 @@ async function placeOnce(api: ShopApi, body: OrderDraft): Promise<Order> {
   const key = useSession.getState().unansweredOrders[goods] ?? randomUUID();
   await rememberKey(goods, key);
   const order = await api.placeOrder({ headers: { 'idempotency-key': key }, body }).catch(async (error: unknown) => {
-    if (!isOutage(error)) await rememberKey(goods, undefined);
+    // A rate limit turns a request away before its key is looked at.
+    if (!isOutage(error) && !isRefusal(error, 'too_many_requests')) await rememberKey(goods, undefined);
     throw error;
   });
   await rememberKey(goods, undefined);

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { CodeStep } from '@/components/auth/CodeStep';
 import { FirstChildStep } from '@/components/auth/FirstChildStep';
@@ -8,20 +8,22 @@ import { Header, Screen } from '@/components/common';
 import { goBack } from '@/hooks/navigation';
 import type { SentCode } from '@/hooks/session';
 import { useOverlays } from '@/stores/overlays';
+import { useSession } from '@/stores/session';
 
 const STEPS = ['phone', 'code', 'name', 'child'] as const;
 
-function finish(): void {
+/** Runs however the screen was left: by a button of ours, Android's Back or a swipe. */
+function resume(): void {
   const { afterSignIn } = useOverlays.getState();
   useOverlays.setState({ afterSignIn: null });
-  goBack();
-  afterSignIn?.();
+  if (useSession.getState().profileId) afterSignIn?.();
 }
 
 export default function SignIn(): ReactNode {
   const [step, setStep] = useState<(typeof STEPS)[number]>('phone');
   const [sent, setSent] = useState<SentCode>();
-  const onBack = { phone: goBack, code: () => setStep('phone'), name: finish, child: finish }[step];
+  useEffect(() => resume, []);
+  const onBack = step === 'code' ? (): void => setStep('phone') : goBack;
   const onSent = (code: SentCode): void => {
     setSent(code);
     setStep('code');
@@ -36,10 +38,10 @@ export default function SignIn(): ReactNode {
       </View>
       {step === 'phone' && <PhoneStep known={sent?.phone} onSent={onSent} />}
       {step === 'code' && sent && (
-        <CodeStep sent={sent} onSent={onSent} onSignedIn={({ name }) => (name ? finish() : setStep('name'))} />
+        <CodeStep sent={sent} onSent={onSent} onSignedIn={({ name }) => (name ? goBack() : setStep('name'))} />
       )}
       {step === 'name' && <NameStep onDone={() => setStep('child')} />}
-      {step === 'child' && <FirstChildStep onDone={finish} />}
+      {step === 'child' && <FirstChildStep onDone={goBack} />}
     </Screen>
   );
 }

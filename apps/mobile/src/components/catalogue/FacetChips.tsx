@@ -25,7 +25,7 @@ export function FacetChips<Value extends string>({ title, options, chosen = [], 
             <Chip
               key={value}
               role="checkbox"
-              title={`${name} · ${count}`}
+              title={`${name} (${count})`}
               chosen={on}
               onPress={() => onChange(on ? chosen.filter((other) => other !== value) : [...chosen, value])}
             />

@@ -84,7 +84,7 @@ export const StoredBubble = memo(function StoredBubble({ message, mine, named, o
           footnote={formatTime(createdAt)}
           mark={mine && SENT_MARK}
         />
-        {onMenu && !mine && senderRole === 'user' && (
+        {onMenu && (
           <RoundButton
             glyph="more-horiz"
             ground="none"
@@ -98,14 +98,16 @@ export const StoredBubble = memo(function StoredBubble({ message, mine, named, o
   );
 });
 
+export function askToDiscard(clientId: string): void {
+  askToConfirm({
+    title: 'Удалить сообщение?',
+    text: 'Оно не отправлено и пропадёт.',
+    action: 'Да, удалить',
+    onConfirm: () => dropQueued(clientId),
+  });
+}
+
 export function UnsentBubble({ message: { clientId, text, photo, failed } }: { message: QueuedMessage }): ReactNode {
-  const discard = (): void =>
-    askToConfirm({
-      title: 'Удалить сообщение?',
-      text: 'Оно не отправлено и пропадёт.',
-      action: 'Да, удалить',
-      onConfirm: () => dropQueued(clientId),
-    });
   return (
     <View className="gap-1">
       <Bubble
@@ -120,7 +122,7 @@ export function UnsentBubble({ message: { clientId, text, photo, failed } }: { m
             {failed}
           </Txt>
           <View className="flex-row flex-wrap justify-end gap-2">
-            <RoundButton glyph="delete-outline" label="Удалить сообщение" onPress={discard} />
+            <RoundButton glyph="delete-outline" label="Удалить сообщение" onPress={() => askToDiscard(clientId)} />
             <Button small look="soft" glyph="refresh" title="Повторить" onPress={() => retryQueued(clientId)} />
           </View>
         </>

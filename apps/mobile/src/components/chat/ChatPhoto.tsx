@@ -36,8 +36,12 @@ export function KeptPhoto({ name, ...size }: { name: string; ratio: number; side
 
 export function SentPhoto({ photoUrl, ratio }: { photoUrl: string; ratio: number }): ReactNode {
   return (
-    <Tap aria-label="Открыть фото" onPress={() => router.push(`/photo/${photoIdOf(photoUrl)}`)}>
+    <Tap aria-label="Открыть фото" onPress={() => openPhoto(photoUrl)}>
       <PhotoFrame uri={useChatPhoto(photoUrl).data} ratio={ratio} />
     </Tap>
   );
+}
+
+export function openPhoto(photoUrl: string): void {
+  router.push(`/photo/${photoIdOf(photoUrl)}`);
 }

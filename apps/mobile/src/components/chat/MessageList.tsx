@@ -7,11 +7,12 @@ import { startOfDay } from 'date-fns/startOfDay';
 import type { ReactNode } from 'react';
 import type { Action } from '@/api/types';
 import { palette } from '@/constants/theme';
-import type { QueuedMessage } from '@/stores/outbox';
+import { retryQueued, type QueuedMessage } from '@/stores/outbox';
 import { useSession } from '@/stores/session';
 import { formatDay } from '@/utils/dates';
 import { Button } from '../common';
-import { StoredBubble, UnsentBubble } from './Bubbles';
+import { askToDiscard, StoredBubble, UnsentBubble } from './Bubbles';
+import { openPhoto } from './ChatPhoto';
 
 const THEME: Theme = {
   ...defaultTheme,
@@ -27,10 +28,13 @@ function dayTitle(day: number): string {
   return isYesterday(day) ? 'Вчера' : formatDay(new Date(day).toISOString());
 }
 
+/** Flyer makes a message one element for VoiceOver, hiding the bubble's buttons, so presses on the whole do the same. */
+type Content = { bubble: ReactNode; onPress(): unknown; onLongPress(): unknown };
+
 /** Flyer is given the day alone. Given the time, it would repeat the day's title after each pause, under the same key. */
-function item(authorId: string, clientId: string, moment: string | number, bubble: ReactNode): MessageType.Custom {
+function item(authorId: string, clientId: string, moment: string | number, metadata: Content): MessageType.Custom {
   const createdAt = startOfDay(moment).getTime();
-  return { type: 'custom', id: `${authorId} ${clientId}`, author: { id: authorId }, createdAt, metadata: { bubble } };
+  return { type: 'custom', id: `${authorId} ${clientId}`, author: { id: authorId }, createdAt, metadata };
 }
 
 interface Props {
@@ -46,17 +50,24 @@ export function MessageList({ messages, unsent, older, onMenu }: Props): ReactNo
   const myId = useSession((session) => session.profileId) ?? '';
   const now = Math.max(Date.now(), Date.parse(messages[0]?.createdAt ?? '') || 0);
   const items = [
-    ...unsent.map((message) => item(myId, message.clientId, now, <UnsentBubble message={message} />)),
+    ...unsent.map((message) =>
+      item(myId, message.clientId, now, {
+        bubble: <UnsentBubble message={message} />,
+        onPress: () => message.failed && retryQueued(message.clientId),
+        onLongPress: () => message.failed && askToDiscard(message.clientId),
+      }),
+    ),
     ...messages.map((message, place) => {
       const { senderId, clientId, createdAt } = message;
       const before = messages[place + 1];
       const named = senderId !== before?.senderId || before.hidden;
-      return item(
-        senderId,
-        clientId,
-        createdAt,
-        <StoredBubble message={message} mine={senderId === myId} named={named} onMenu={onMenu} />,
-      );
+      const mine = senderId === myId;
+      const menu = !mine && !message.hidden && message.senderRole === 'user' ? onMenu : undefined;
+      return item(senderId, clientId, createdAt, {
+        bubble: <StoredBubble message={message} mine={mine} named={named} onMenu={menu} />,
+        onPress: () => message.photoUrl && openPhoto(message.photoUrl),
+        onLongPress: () => menu?.(message),
+      });
     }),
   ];
   const loadOlder = async (): Promise<void> => void (older?.isPending === false && older.mutate());

@@ -7,7 +7,7 @@ import { palette, type Tone } from '@/constants/theme';
 import { roomPath } from '@/hooks/rooms';
 import { addressKey, useOutbox, type RoomAddress } from '@/stores/outbox';
 import { useSession } from '@/stores/session';
-import { formatDay, formatTime } from '@/utils/dates';
+import { formatShortDay, formatTime } from '@/utils/dates';
 import { Art, CountBadge, Tap, Txt } from '../common';
 
 const TONES: Record<RoomAddress['kind'], Tone> = { support: 'primary', doctor: 'info', community: 'bonus' };
@@ -51,7 +51,7 @@ export function RoomRow({ to, icon, title, invitation, room }: Props): ReactNode
           </Txt>
           {lastMessage && (
             <Txt kind="caption" maxFontSizeMultiplier={1.2}>
-              {(isToday(lastMessage.createdAt) ? formatTime : formatDay)(lastMessage.createdAt)}
+              {(isToday(lastMessage.createdAt) ? formatTime : formatShortDay)(lastMessage.createdAt)}
             </Txt>
           )}
         </View>

@@ -69,6 +69,8 @@ export function Field<Values extends FieldValues, Parsed>({
           }}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
+          // iOS lifts a multiline field above the keyboard only if it doesn't scroll by itself.
+          scrollEnabled={input.multiline ? false : undefined}
           placeholderTextColor={palette.caption}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[

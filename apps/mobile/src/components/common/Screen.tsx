@@ -1,5 +1,6 @@
+import { useKeyboardShown } from '@/hooks/keyboard';
 import { createContext, use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, palette } from '@/constants/theme';
 import { useBottomClearance } from '@/hooks/navigation';
@@ -32,10 +33,16 @@ export function Screen({
 }: Props): ReactNode {
   const { top } = useSafeAreaInsets();
   const online = useOnline();
+  // Android reports a closed keyboard as if it still covered the height of the system bars.
+  const avoiding = useKeyboardShown() || Platform.OS !== 'android';
   const shut = !useSignedIn() && guest;
   return (
     // Android draws edge to edge and no longer resizes the window, so both phones need the padding.
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: top, backgroundColor: palette.white }}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={avoiding}
+      style={{ flex: 1, paddingTop: top, backgroundColor: palette.white }}
+    >
       {title === undefined ? header : <Header title={title} action={shut ? null : action} />}
       {!online && <Note tone="bonus" glyph="wifi-off" text={offlineText} className="mx-4 mt-2" />}
       {shut ? (

@@ -5,7 +5,8 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef, type ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { createContext, useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '@/constants/theme';
@@ -69,6 +70,9 @@ export function Sheet({ open, title, onClose, children }: Props): ReactNode {
     return () => back.remove();
   }, [open, onClose]);
 
+  // A notice or a link may open another screen beneath the sheet.
+  useFocusEffect(useCallback(() => () => void (shown.current && sheet.current?.dismiss()), []));
+
   return (
     <BottomSheetModal
       ref={sheet}
@@ -82,6 +86,8 @@ export function Sheet({ open, title, onClose, children }: Props): ReactNode {
       backdropComponent={Backdrop}
       backgroundComponent={Ground}
       handleComponent={Handle}
+      // The library ignores a dismissal that comes before the sheet's first layout.
+      onChange={(index) => index >= 0 && !shown.current && sheet.current?.dismiss()}
       onDismiss={() => {
         if (!shown.current) return;
         shown.current = false;

@@ -12,8 +12,8 @@ function outlook({ pending, nextArrival }: Card): string {
 }
 
 export function CardSummary(): ReactNode {
-  const card = useCard().data;
-  if (!card) return <Bone className="h-24" />;
+  const { data: card, isFetching } = useCard();
+  if (!card) return isFetching && <Bone className="h-24" />;
   return (
     <Banner icon="card" tone="primary" onPress={() => router.navigate('/card')}>
       <Txt kind="caption" tone="neutral">

@@ -1,5 +1,5 @@
 import type { Notice, NoticeKind } from '@lukoshko/core';
-import { router } from 'expo-router';
+import { openLink } from '@/hooks/navigation';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '@/constants/theme';
@@ -19,7 +19,7 @@ export function NoticeTile({ notice, fresh }: { notice: Notice; fresh: boolean }
   return (
     <Tap
       className={`flex-row gap-3 rounded-2xl border bg-white p-4 ${fresh ? 'border-primary-fill' : 'border-line'}`}
-      onPress={() => router.navigate(notice.link)}
+      onPress={() => openLink(notice.link)}
     >
       <GlyphCircle {...EMBLEMS[notice.kind]} />
       <View className="flex-1 gap-1">

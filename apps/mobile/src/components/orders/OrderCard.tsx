@@ -1,21 +1,11 @@
-import { formatMoney, ORDER_STATUS_TITLES, type Order, type OrderStatus } from '@lukoshko/core';
+import { formatMoney, ORDER_STATUS_TITLES, ORDER_STATUS_TONES, type Order } from '@lukoshko/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Tone } from '@/constants/theme';
 import { formatDay } from '@/utils/dates';
 import { Picture, Pill, Tap, Txt } from '../common';
 
 const SHOWN_PICTURES = 3;
-const TONES: Record<OrderStatus, Tone> = {
-  placed: 'info',
-  confirmed: 'info',
-  assembling: 'bonus',
-  ready: 'gift',
-  shipped: 'family',
-  delivered: 'primary',
-  cancelled: 'neutral',
-};
 
 export function OrderCard({ order }: { order: Order }): ReactNode {
   const pictures = [
@@ -31,7 +21,7 @@ export function OrderCard({ order }: { order: Order }): ReactNode {
       <View>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Txt kind="strong">{`Заказ № ${order.number}`}</Txt>
-          <Pill tone={TONES[order.status]} text={ORDER_STATUS_TITLES[order.status]} />
+          <Pill tone={ORDER_STATUS_TONES[order.status]} text={ORDER_STATUS_TITLES[order.status]} />
         </View>
         <Txt kind="caption">{`${formatDay(order.createdAt)} · ${order.store ? 'самовывоз' : 'доставка'}`}</Txt>
       </View>

@@ -33,12 +33,17 @@ export function BuyBar({ product, variant }: { product: Product; variant: Varian
       )}
       <View className="flex-row gap-2">
         {inCart > 0 ? (
-          <Button look="soft" className="flex-1" title={`В корзине: ${inCart}`} onPress={() => router.push('/cart')} />
+          <Button
+            look="soft"
+            className="shrink grow"
+            title={`В корзине: ${inCart}`}
+            onPress={() => router.push('/cart')}
+          />
         ) : (
-          <Button look="outline" className="flex-1" title="В корзину" onPress={() => addToCart(line)} />
+          <Button look="outline" className="shrink grow" title="В корзину" onPress={() => addToCart(line)} />
         )}
         <Button
-          className="flex-1"
+          className="shrink grow"
           title="Купить сейчас"
           disabled={!canBuyNow}
           onPress={() => whenSignedIn('Оформим заказ и начислим за него бонусы.', () => setBuying(true))}

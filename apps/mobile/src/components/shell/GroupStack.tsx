@@ -5,6 +5,13 @@ import { palette } from '@/constants/theme';
 /** The layout of every route group. Screens draw their own headers. */
 export function GroupStack(): ReactNode {
   return (
-    <Stack screenOptions={{ headerShown: false, title: 'Лукошко', contentStyle: { backgroundColor: palette.white } }} />
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        fullScreenGestureEnabled: false,
+        title: 'Лукошко',
+        contentStyle: { backgroundColor: palette.white },
+      }}
+    />
   );
 }

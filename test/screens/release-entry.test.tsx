@@ -29,6 +29,14 @@ jest.mock('expo-secure-store', () => ({
   getItemAsync: jest.fn(async () => '{"accessToken":"access","refreshToken":"refresh"}'),
 }));
 
+// The phone reads a fetched photo natively.
+globalThis.FileReader = class {
+  result = 'data:image/webp;base64,';
+  readAsDataURL() {
+    this.onload();
+  }
+};
+
 const globalSocket = globalThis.WebSocket;
 afterAll(() => (globalThis.WebSocket = globalSocket));
 

@@ -120,7 +120,7 @@ test('a sole member is warned of her losses; then her orders are cancelled and h
   expect(await anna.api.previewDeletion()).toEqual({
     cardFate: 'closes',
     heirName: null,
-    bonusesLost: 400 + 45 + 50,
+    bonusesLost: 500 + 50,
     debt: 0,
     ordersToCancel: 1,
     ordersOnTheWay: 1,
@@ -175,4 +175,24 @@ test('her review stays, unsigned, and approving it grants nothing', async () => 
     text: 'Мягкий',
     bonusGranted: false,
   });
+});
+
+test('a removed child is taken out of her reviews, and a street spares those that only look like it', async () => {
+  const anna = await addShopper(shop, { address: { ...HER.address, street: 'пр. Мира' } });
+  const toys = [await addProduct(shop), await addProduct(shop)];
+  const { id: orderId } = await deliver(
+    shop,
+    await buy(
+      anna,
+      toys.map((toy) => line(toy)),
+    ),
+  );
+  for (const [n, text] of ['Аглая в восторге', 'Прочный горшок'].entries())
+    await anna.api.addReview({ body: { orderId, productId: toys[n].id, rating: 5, text } });
+  await anna.api.removeChild({ params: await anna.api.addChild({ body: { name: 'Аглая', birthDate: shop.today() } }) });
+  await anna.api.deleteMe();
+  expect(await shop.sql('select text from reviews where order_id = $1 order by text', [orderId])).toEqual([
+    { text: '' },
+    { text: 'Прочный горшок' },
+  ]);
 });

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { stringify } from 'node:querystring';
 import { request } from 'undici';
 import { afterAll, expect, test } from 'vitest';
-import { addCommunityRoom } from '../support/chat';
+import { addCommunityRoom, plainPhoto, uploadPhoto } from '../support/chat';
 import { addCategory, addProduct, addStore } from '../support/goods';
 import { buy, deliver, line } from '../support/orders';
 import { addEmployee, addShopper } from '../support/people';
@@ -179,4 +179,9 @@ test.each(takingInput)('%s', async (_, route) => {
   }
   const oversized = await send(route, plain, JSON.stringify({ text: 'x'.repeat(530_000) }));
   expect([oversized.status, JSON.parse(oversized.text).reason]).toEqual([413, 'too_large']);
+});
+
+test('a small file that would unpack into a huge progressive picture is refused', async () => {
+  const bytes = await plainPhoto().resize(6000, 4500).jpeg({ progressive: true }).toBuffer();
+  await expect(uploadPhoto(callers.shopper, bytes)).rejects.toMatchObject({ reason: 'too_large' });
 });

@@ -51,6 +51,15 @@ test('the ledger is append-only', async () => {
   await expect(shop.sql('delete from bonus_txns')).rejects.toThrow('append-only');
 });
 
+test('nobody can join a card in debt, and pay it with her own bonuses', async () => {
+  const anna = await addShopper(shop);
+  await (await earnAndSpend(shop, anna)).returnLine();
+  const { api } = await addShopper(shop, { bonuses: 300 });
+  await expect(api.joinFamily({ body: await anna.api.createInvite() })).rejects.toMatchObject({
+    reason: 'card_in_debt',
+  });
+});
+
 describe('a debt and a deleted account', () => {
   test('the debt follows the phone through any number of accounts', async () => {
     let anna = await addShopper(shop);

@@ -99,3 +99,10 @@ test('a card lasts 12 months, and a refund after that revives it for 30 days', a
   await cancel(anna, order);
   expect(await giftCardsOf(anna)).toMatchObject([{ status: 'active', balance: 1000_00, validTo: '2091-04-01' }]);
 });
+
+test("a gift card counts among the family's purchases once, when it is spent", async () => {
+  const anna = await addShopper(shop);
+  const { code } = await giveGiftCard(shop, anna, anna, 1000_00);
+  await deliver(shop, await buy(anna, [line(await addProduct(shop))], { giftCardCode: code }));
+  expect((await anna.api.getFamily()).purchases).toBe(1000_00);
+});

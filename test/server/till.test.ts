@@ -2,7 +2,7 @@ import { groupCode, MINUTE, withCheckDigit } from '@lukoshko/core';
 import { afterAll, describe, expect, test } from 'vitest';
 import { addProduct } from '../support/goods';
 import { bonusesOf, join } from '../support/loyalty';
-import { buy, deliver, line } from '../support/orders';
+import { buy, line, moveTo } from '../support/orders';
 import { outcome, tally } from '../support/outcomes';
 import { addEmployee, addShopper, lastCode } from '../support/people';
 import { openShop } from '../support/shop';
@@ -49,15 +49,23 @@ describe('earning', () => {
     expect(await scan(replaced)).toBe('card_closed');
   });
 
-  test('a receipt that pays for an app order earns nothing more', async () => {
+  test('a numbered register and blank fields mean what their tidy spellings do', async () => {
+    const receipt = await till.sell({ sum: 100_00, register: 7, cardNumber: '', orderNumber: '' });
+    expect(receipt).toMatchObject({ register: '7', earned: 0, orderNumber: null });
+  });
+
+  test('a receipt that pays for an app order hands it over, once, and earns nothing more', async () => {
     const anna = await customer();
     const order = await buy(anna, [line(await addProduct(shop, { stock: { [storeId]: 5 } }))], { storeId });
     const payment = { sum: 1000_00, cardNumber: anna.cardNumber, orderNumber: `№ ${order.number}` };
+    expect(await outcome(till.sell(payment))).toBe('wrong_status');
+    await moveTo(shop, order, 'ready');
     expect(await outcome(till.sell({ ...payment, sum: 1500_00 }))).toBe('order_sum_differs');
     expect(await outcome(till.sell({ ...payment, bonusSpent: 1 }))).toBe('invalid_input');
     expect(await outcome((await addTill(shop)).sell(payment))).toBe('order_unknown');
     const receipt = await till.sell(payment);
-    await deliver(shop, order);
+    expect((await anna.api.getOrder({ params: order })).status).toBe('delivered');
+    expect(await outcome(till.sell(payment))).toBe('order_paid');
     expect(receipt).toMatchObject({ earned: 0, orderNumber: order.number });
     expect(await bonusesOf(anna)).toEqual([0, 50]);
     expect(await outcome(till.takeBack(receipt, 100))).toBe('receipt_pays_order');

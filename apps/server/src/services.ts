@@ -1,6 +1,6 @@
 /** The world outside the database. An entry hands these in: real ones in a release, stand-ins in dev and tests. */
 export interface Services {
-  sms: { send(phone: string, text: string): Promise<void> };
+  sms: { send(phone: string, text: string, deadline?: AbortSignal): Promise<void> };
   mail: { send(letter: { to: string; subject: string; text: string }): Promise<void> };
   files: Files;
   clock: { now(): Date };

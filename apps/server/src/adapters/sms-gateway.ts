@@ -1,8 +1,8 @@
 import type { Services } from '../services';
 import type { ReleaseSettings } from '../settings';
 
-// Well inside the app's 15 s, so that sign-in can say what went wrong.
-const TIMEOUT_MS = 5000;
+// Patient, because giving up on a gateway that is merely slow would send a queued message twice.
+const TIMEOUT_MS = 45_000;
 
 type GatewaySettings = Pick<
   ReleaseSettings,
@@ -18,7 +18,7 @@ export function smsGateway(settings: GatewaySettings): Services['sms'] {
   if (!headers.has('content-type'))
     headers.set('content-type', isJson ? 'application/json' : 'application/x-www-form-urlencoded');
   return {
-    async send(phone, text) {
+    async send(phone, text, signal = AbortSignal.timeout(TIMEOUT_MS)) {
       const fill = (template: string, escape: (value: string) => string): string =>
         template.replace(/\{(phone|text)\}/g, (_, field: 'phone' | 'text') => escape({ phone, text }[field]));
       const response = await fetch(fill(settings.SMS_GATEWAY_URL, encodeURIComponent), {
@@ -26,7 +26,7 @@ export function smsGateway(settings: GatewaySettings): Services['sms'] {
         headers,
         body: fill(settings.SMS_GATEWAY_BODY, isJson ? insideJsonString : encodeURIComponent),
         redirect: 'error',
-        signal: AbortSignal.timeout(TIMEOUT_MS),
+        signal,
       });
       const answer = await response.text();
       if (!response.ok || !answer.includes(settings.SMS_GATEWAY_SUCCESS)) {

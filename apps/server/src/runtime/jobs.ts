@@ -30,8 +30,8 @@ export interface Jobs {
 }
 
 const POLL_MS = 1000;
-// Every 15 s for a day: a gateway that comes back is noticed at once.
-const RETRIES = { retryDelay: 15, retryLimit: 5760 };
+// The pause doubles each time, so the tries span more than a day.
+const RETRIES = { retryDelay: 10, retryBackoff: true, retryLimit: 14 };
 
 const through = (db: Db): PgBoss.Db => ({ executeSql: (text, values) => db.$client.query(text, values) });
 

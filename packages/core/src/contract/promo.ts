@@ -8,7 +8,7 @@ export const promoCodeText = text(40).toUpperCase();
 
 export const promoRoutes = {
   checkPromo: route('POST /promo/check', SHOPPERS, 'Check a promo code without using it up', {
-    body: z.object({ code: promoCodeText, subtotal: kopecks }),
+    body: z.object({ code: promoCodeText, subtotal: kopecks.optional() }),
     response: z.object({ code: z.string(), kind: z.enum(PROMO_KINDS), value: z.int(), promoDiscount: z.int() }),
   }),
 };

@@ -35,7 +35,7 @@ export type Review = z.output<typeof reviewSchema>;
 
 export const reviewRoutes = {
   addReview: route('POST /reviews', SHOPPERS, 'Review a product of my delivered order', {
-    body: reviewForm.extend({ orderId: id, productId: id }),
+    body: reviewForm.extend({ orderId: id, productId: id, text: reviewForm.shape.text.default('') }),
     response: reviewSchema,
   }),
   updateReview: route('PATCH /reviews/:id', SHOPPERS, 'Edit my review, which sends it back to moderation', {

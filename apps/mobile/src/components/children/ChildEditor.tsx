@@ -14,7 +14,7 @@ export function ChildEditor({ child }: { child?: Child }): ReactNode {
   const remove = ({ id }: Child): void =>
     askToConfirm({
       title: 'Удалить запись?',
-      text: 'Вместе с ней пропадут заметки, список желаний и чат с врачом.',
+      text: 'Вместе с ней пропадут заметки, список желаний, чат с врачом и тексты ваших отзывов, где есть это имя.',
       action: 'Удалить',
       onConfirm: () => removal.mutate(id, { onSuccess: leave }),
     });

@@ -23,6 +23,7 @@ const FIELD_AT_FAULT: Partial<Record<Reason, keyof Values>> = {
   gift_card_spent: 'giftCardCode',
   gift_card_blocked: 'giftCardCode',
   order_unknown: 'orderNumber',
+  order_paid: 'orderNumber',
   order_sum_differs: 'sum',
   receipt_number_taken: 'number',
 };

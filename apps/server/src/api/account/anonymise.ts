@@ -10,16 +10,20 @@ import { isOpen, orders } from '../orders/tables';
 import type { Member } from '../profile/service';
 import { reviews } from '../reviews/tables';
 
+/** Leaves only the stars of a person's reviews that use any of these names. */
+export async function eraseMentions(tx: Tx, profileId: string, names: string[]): Promise<void> {
+  const written = await tx.select().from(reviews).where(eq(reviews.profileId, profileId));
+  const telling = written.filter(({ text }) => mentionsAny(text, names)).map((review) => review.id);
+  await tx.update(reviews).set({ text: '' }).where(inArray(reviews.id, telling));
+}
+
 /** Her reviews stay, unsigned. One that names her, her child or her street keeps only its stars. */
 async function anonymiseReviews(tx: Tx, { id, name }: Member): Promise<void> {
   const known = await rows<{ name: string }>(
     tx,
     sql`select name from children where created_by = ${id} union select street from addresses where profile_id = ${id}`,
   );
-  const names = [name, ...known.map((row) => row.name)];
-  const written = await tx.select().from(reviews).where(eq(reviews.profileId, id));
-  const telling = written.filter(({ text }) => mentionsAny(text, names)).map((review) => review.id);
-  await tx.update(reviews).set({ text: '' }).where(inArray(reviews.id, telling));
+  await eraseMentions(tx, id, [name, ...known.map((row) => row.name)]);
 }
 
 /** Clears a person's details from the records that outlive her. Foreign keys clear her id when the profile goes. */

@@ -1,6 +1,6 @@
 import { buyerMayCancel } from '@lukoshko/core';
-import { and, eq } from 'drizzle-orm';
-import { transaction, type Db, type Tx } from '../../db/database';
+import { and, eq, sql } from 'drizzle-orm';
+import { rows, transaction, type Db, type Tx } from '../../db/database';
 import type { Shop } from '../../shop';
 import { endSessionsOf } from '../auth/sessions';
 import { closeCard } from '../card/closing';
@@ -12,6 +12,7 @@ import { families } from '../family/tables';
 import { lockOrder } from '../orders/queries';
 import { changeStatus } from '../orders/status';
 import { isOpen, orders, type OrderRow } from '../orders/tables';
+import { lockMember } from '../profile/service';
 import { profiles } from '../profile/tables';
 import { anonymise } from './anonymise';
 
@@ -35,8 +36,20 @@ async function cancelEarlyOrders(shop: Shop, tx: Tx, profileId: string): Promise
   }
 }
 
+/** After leaving a family she has purchases on its card, and a return there writes her id into the ledger. */
+async function lockPastCards(shop: Shop, tx: Tx, profileId: string): Promise<void> {
+  const used = await rows<{ id: string }>(
+    tx,
+    sql`select card_id as id from orders where profile_id = ${profileId}
+        union select card_id from receipts where profile_id = ${profileId} and card_id is not null order by id`,
+  );
+  for (const { id } of used) await lockCard(shop, tx, id);
+}
+
 export function eraseAccount(shop: Shop, profileId: string): Promise<void> {
   return transaction(shop.db, async (tx) => {
+    await lockMember(tx, profileId);
+    await lockPastCards(shop, tx, profileId);
     const { member, family } = await lockFamilyOf(shop, tx, profileId);
     await cancelEarlyOrders(shop, tx, profileId);
     await anonymise(shop, tx, member);

@@ -16,14 +16,15 @@ export async function previewDeletion(shop: Shop, profileId: string): Promise<De
   const open = await openOrdersOf(db, profileId);
 
   const toCancel = open.filter(({ status }) => buyerMayCancel(status));
-  const refunded = sumOf(toCancel, (order) => (order.cardId === cardId ? order.bonusSpent : 0));
+  const undone = toCancel.filter((order) => order.cardId === cardId);
+  const lastBalance = balance + sumOf(undone, (order) => order.bonusSpent);
   const closes = family.members.length === 1;
   const heir = heirOf(family, profileId);
   return {
     cardFate: closes ? 'closes' : heir ? 'passes' : 'stays',
     heirName: heir?.name ?? null,
-    bonusesLost: closes ? Math.max(0, balance) + pending : 0,
-    debt: closes ? Math.max(0, -balance - refunded) : 0,
+    bonusesLost: closes ? Math.max(0, lastBalance) + pending - sumOf(undone, (order) => order.earned) : 0,
+    debt: closes ? Math.max(0, -lastBalance) : 0,
     ordersToCancel: toCancel.length,
     ordersOnTheWay: open.length - toCancel.length,
     children: children.filter(({ createdBy }) => createdBy === profileId).map(({ name }) => name),

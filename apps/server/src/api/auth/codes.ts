@@ -10,6 +10,8 @@ import { oneTimeCodes } from './tables';
 
 const LIFETIME = 5 * MINUTE;
 const MAX_TRIES = 5;
+// Well inside the app's 15 s, so that it can say what went wrong.
+const DELIVERY_MS = 5000;
 
 /** Makes the subject's one live code. */
 export async function issueCode(shop: Shop, subject: string): Promise<{ code: string; expiresAt: Date }> {
@@ -31,7 +33,7 @@ interface Delivery {
   ip: string;
   /** What the caller is told when `deliver` fails. */
   failure: Reason;
-  deliver(code: string): Promise<void>;
+  deliver(code: string, deadline: AbortSignal): Promise<void>;
 }
 
 /** Issues a code and delivers it, within the limits on resending. */
@@ -51,7 +53,7 @@ export async function sendCode(
       counted.push(key);
       if ((await countAttempts(shop, key, window)) > most) throw new Refusal(reason);
     }
-    await deliver((await issueCode(shop, subject)).code).catch((err: unknown) => {
+    await deliver((await issueCode(shop, subject)).code, AbortSignal.timeout(DELIVERY_MS)).catch((err: unknown) => {
       shop.log.error({ err }, 'a code could not be delivered');
       throw new Refusal(failure);
     });

@@ -15,7 +15,8 @@ const shopperEndpoints = serve(authRoutes, {
       subject: `phone:${phone}`,
       ip: request.ip,
       failure: 'sms_unavailable',
-      deliver: (code) => shop.sms.send(phone, `${code} — код для входа в «Лукошко». Никому его не сообщайте.`),
+      deliver: (code, deadline) =>
+        shop.sms.send(phone, `${code} — код для входа в «Лукошко». Никому его не сообщайте.`, deadline),
     }),
   async verifyCode(shop, { body: { phone, code } }) {
     const spendCode = await checkCode(shop, `phone:${phone}`, code);

@@ -3,6 +3,8 @@ import { createHash } from 'node:crypto';
 import type { Files } from '../../services';
 
 const MAX_PIXELS = 120_000_000;
+/** A progressive picture can't be decoded in strips, and takes its whole size in memory. */
+const MAX_PROGRESSIVE_PIXELS = 25_000_000;
 const FULL_SIDE = 1600;
 const THUMBNAIL_SIDE = 400;
 const MAX_THUMBNAIL_BYTES = 30_000;
@@ -17,15 +19,17 @@ export async function reencode(
   const { default: sharp } = await import('sharp');
   try {
     const picture = sharp(bytes, { limitInputPixels: MAX_PIXELS, autoOrient: true, failOn: 'truncated' });
+    const { format, isProgressive, width, height } = await picture.metadata();
+    if (isProgressive && width * height > MAX_PROGRESSIVE_PIXELS) throw new Refusal('too_large');
     // A drawing can be made to take minutes to render.
-    if ((await picture.metadata()).format === 'svg') throw new Error('not a photo');
+    if (format === 'svg') throw new Error('not a photo');
     const { data, info } = await picture
       .resize(side, side, { fit: 'inside', withoutEnlargement: true })
       .webp({ quality, effort: 2 })
       .toBuffer({ resolveWithObject: true });
     return { data, width: info.width, height: info.height };
-  } catch {
-    throw new Refusal('not_a_picture');
+  } catch (error) {
+    throw error instanceof Refusal ? error : new Refusal('not_a_picture');
   }
 }
 

@@ -5,6 +5,7 @@ import { found } from '../../db/errors';
 import { byOffset } from '../../db/paging';
 import { serve, type Domain } from '../../http/domain';
 import type { Shop } from '../../shop';
+import { eraseMentions } from '../account/anonymise';
 import { eraseRooms } from '../chat/erase';
 import { chatRooms } from '../chat/tables';
 import { lockMember } from '../profile/service';
@@ -53,8 +54,9 @@ export const childrenDomain: Domain = {
       return ownChild(shop, caller.id, id);
     },
     async removeChild(shop, { caller, params: { id } }) {
-      await ownChild(shop, caller.id, id);
+      const { name } = await ownChild(shop, caller.id, id);
       await transaction(shop.db, async (tx) => {
+        await eraseMentions(tx, caller.id, [name]);
         await eraseRooms(shop, tx, eq(chatRooms.childId, id));
         await tx.delete(children).where(eq(children.id, id));
       });

@@ -29,22 +29,29 @@ interface Joiner {
   profileId: string;
   own: Household;
   balance: number;
+  hostBalance: number;
 }
 
-function checkMayJoin(shop: Shop, host: Household, { profileId, own, balance }: Joiner): void {
+function checkMayJoin(shop: Shop, host: Household, { profileId, own, balance, hostBalance }: Joiner): void {
   if (!host.inviteExpires || host.inviteExpires <= shop.clock.now()) throw new Refusal('invite_expired');
   if (host.id === own.id) throw new Refusal('already_member');
   if (host.members.length >= MAX_FAMILY_SIZE) throw new Refusal('family_full');
   if (own.ownerId !== profileId) throw new Refusal('already_in_family');
   if (own.members.length > 1) throw new Refusal('owner_has_members');
   if (balance < 0) throw new Refusal('card_in_debt');
+  // Her bonuses would silently pay someone else's debt.
+  if (hostBalance < 0)
+    throw new Refusal('card_in_debt', {
+      message: 'На карте этой семьи долг по бонусам. Вступить можно, когда он будет погашен',
+    });
 }
 
 export async function previewJoin(shop: Shop, profileId: string, code: string): Promise<JoinPreview> {
   const host = await guessInvite(shop, profileId, code);
   const own = await familyOf(shop.db, profileId);
   const { balance, pending } = await readCard(shop, shop.db, own.cardId);
-  checkMayJoin(shop, host, { profileId, own, balance });
+  const hostBalance = (await readCard(shop, shop.db, host.cardId)).balance;
+  checkMayJoin(shop, host, { profileId, own, balance, hostBalance });
   return { ownerName: found(host.members).name, memberCount: host.members.length, balance, pending };
 }
 
@@ -58,9 +65,10 @@ export async function joinFamily(shop: Shop, profileId: string, code: string): P
     if (host?.cardId !== cardId) throw new Refusal('invite_unknown');
     const own = await familyOf(tx, profileId);
     const from = await lockCard(shop, tx, own.cardId);
-    checkMayJoin(shop, host, { profileId, own, balance: from.balance });
+    const into = await lockCard(shop, tx, cardId);
+    checkMayJoin(shop, host, { profileId, own, balance: from.balance, hostBalance: into.balance });
 
-    await mergeCard(shop, tx, { from, into: await lockCard(shop, tx, cardId), profileId });
+    await mergeCard(shop, tx, { from, into, profileId });
     await tx.update(orders).set({ cardId }).where(eq(orders.cardId, from.id));
     await tx.update(receipts).set({ cardId }).where(eq(receipts.cardId, from.id));
     await tx.update(profiles).set({ familyId: host.id, joinedAt: shop.clock.now() }).where(eq(profiles.id, profileId));

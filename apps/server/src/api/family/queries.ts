@@ -51,7 +51,9 @@ export async function familySeenBy(shop: Shop, db: Db, profileId: string): Promi
     await rows<Pick<Shown, 'cardNumber' | 'purchases'>>(
       db,
       sql`select number as "cardNumber",
-                 (select coalesce(sum(subtotal - promo_discount), 0)::float8 from orders
+                 (select coalesce(sum(subtotal - promo_discount - bought.nominals), 0)::float8
+                  from orders o, lateral (select coalesce(sum(nominal), 0) as nominals from gift_cards
+                                          where order_id = o.id and state <> 'void') bought
                   where card_id = c.id and status = 'delivered')
                  + (select coalesce(sum(purchased), 0) from receipts where card_id = c.id) as purchases
           from cards c where id = ${cardId}`,

@@ -6,7 +6,7 @@ import type { Shop } from '../../shop';
 import type { StaffCaller } from '../auth/callers';
 import { locationOf, lockOrder, orderById, type LockedOrder } from '../orders/queries';
 import { removeUnits } from '../orders/remove-units';
-import { changeStatus } from '../orders/status';
+import { changeStatusAs } from '../orders/status';
 import { audit } from '../team/audit';
 import { checkLocation, countQueue, listQueue } from './queue';
 
@@ -54,12 +54,9 @@ export const orderDeskDomain: Domain = {
     setOrderStatus(shop, call) {
       const { status, reason } = call.body;
       if (call.caller.role === 'support' && status !== 'cancelled') throw new Refusal('forbidden');
-      return transaction(shop.db, async (tx) => {
-        const order = await changeStatus(shop, tx, await lockForChange(shop, tx, call), status, reason);
-        const details = { number: order.number, status };
-        await audit(shop, tx, { actorId: call.caller.id, action: 'order_status', subjectId: order.id, details });
-        return order;
-      });
+      return transaction(shop.db, async (tx) =>
+        changeStatusAs(call.caller.id, shop, tx, await lockForChange(shop, tx, call), status, reason),
+      );
     },
     shortPickOrder: (shop, call) => takeUnitsOut(shop, call, 'order_short_pick'),
     returnOrderUnits: (shop, call) => takeUnitsOut(shop, call, 'order_return'),

@@ -71,19 +71,24 @@ export async function changeStatus(
   return orderById(tx, order.id);
 }
 
+/** A change made by an employee, a till or (with null) the server itself, which goes in the audit log. */
+export async function changeStatusAs(
+  actorId: string | null,
+  ...[shop, tx, ...change]: Parameters<typeof changeStatus>
+): Promise<FullOrder> {
+  const order = await changeStatus(shop, tx, ...change);
+  const { id, number, status } = order;
+  await audit(shop, tx, { actorId, action: 'order_status', subjectId: id, details: { number, status } });
+  return order;
+}
+
 export async function lapseUncollected(shop: Shop): Promise<void> {
   const overdue = await shop.db.select({ id: orders.id }).from(orders).where(lte(orders.collectBy, shop.clock.now()));
   for (const { id } of overdue) {
     await transaction(shop.db, async (tx) => {
       const locked = await lockOrder(shop, tx, id);
       if (locked.order.status !== 'ready') return;
-      await changeStatus(shop, tx, locked, 'cancelled', 'Истёк срок хранения');
-      await audit(shop, tx, {
-        actorId: null,
-        action: 'order_status',
-        subjectId: id,
-        details: { number: locked.order.number, status: 'cancelled' },
-      });
+      await changeStatusAs(null, shop, tx, locked, 'cancelled', 'Истёк срок хранения');
     });
   }
 }

@@ -32,8 +32,8 @@ export const promoDomain: Domain = {
     {
       async checkPromo(shop, { caller, body }) {
         const { phone } = await memberOf(shop.db, caller.id);
-        const promo = await usablePromo(shop, shop.db, body.code, phone, body.subtotal);
-        return { ...promo, promoDiscount: priceOrder({ goods: body.subtotal, promo }).promoDiscount };
+        const promo = await usablePromo(shop, shop.db, body.code, phone, body.subtotal ?? Infinity);
+        return { ...promo, promoDiscount: priceOrder({ goods: body.subtotal ?? 0, promo }).promoDiscount };
       },
       findPromoCodes: editor.find,
       createPromoCode: editor.create,

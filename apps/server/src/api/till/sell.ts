@@ -1,6 +1,6 @@
-import { formatBonuses, formatMoney, isRefusal, priceOrder, Refusal } from '@lukoshko/core';
+import { formatBonuses, isRefusal, priceOrder, Refusal } from '@lukoshko/core';
 import type { ReceiptRequest, ReceiptSums, Sale } from '@lukoshko/core/staff';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { transaction, type Db, type Tx } from '../../db/database';
 import { found } from '../../db/errors';
 import { keyedHash } from '../../runtime/secrets';
@@ -11,8 +11,8 @@ import { membersOfCard } from '../customers/lookup';
 import { giftCardByCode, lockGiftCard, moveGiftMoney, spendableBalance } from '../gift-cards/spending';
 import type { GiftCardRow } from '../gift-cards/tables';
 import { notify } from '../notices/notify';
-import { orders } from '../orders/tables';
 import { audit } from '../team/audit';
+import { payForOrder } from './order-payment';
 import { findReceipts, hasKey, lockKey, scannedCardId, storeOf, type Cashier, type FullReceipt } from './queries';
 import { checkSpendCode, type Consent } from './spend-codes';
 import { receipts, type ReceiptRow } from './tables';
@@ -58,19 +58,6 @@ async function earlierReceipt(db: Db, attempt: Attempt): Promise<FullReceipt | u
   return earlier;
 }
 
-async function paidOrderId(tx: Tx, { orderNumber, storeId, sum }: Attempt): Promise<string | null> {
-  if (typeof orderNumber !== 'number') return null;
-  const [order] = await tx
-    .select({ id: orders.id, status: orders.status, total: orders.total })
-    .from(orders)
-    .where(and(eq(orders.number, orderNumber), eq(orders.storeId, storeId)));
-  if (!order) throw new Refusal('order_unknown');
-  if (order.status === 'cancelled') throw new Refusal('wrong_status');
-  if (order.total === sum) return order.id;
-  const message = `К оплате по заказу ${formatMoney(order.total)}. Другие товары пробейте отдельным чеком`;
-  throw new Refusal('order_sum_differs', { message, details: { total: order.total } });
-}
-
 /** A barcode doesn't say which member shows it, unless she is the only one. */
 async function soleMemberId(tx: Tx, cardId: string): Promise<string | undefined> {
   const [first, second] = await membersOfCard(tx, cardId);
@@ -94,12 +81,12 @@ async function record(
   attempt: Attempt,
   tender: Tender,
   consent: Consent | null,
+  orderId: string | null,
 ): Promise<ReceiptRow> {
   const card = tender.card && (await lockCard(shop, tx, tender.card.id));
   if (card && (card.closed || card.id !== tender.card?.id)) throw new Refusal('card_closed');
   const giftCard = tender.giftCard && (await lockGiftCard(tx, tender.giftCard.id));
   const priced = priceExactly(shop, attempt, { card, giftCard });
-  const orderId = await paidOrderId(tx, attempt);
   await consent?.redeem(tx);
 
   const receipt = found(
@@ -131,7 +118,8 @@ async function sell(shop: Shop, cashier: Cashier, attempt: Attempt): Promise<Ful
     await lockKey(tx, attempt);
     const earlier = await earlierReceipt(tx, attempt);
     if (earlier) return earlier;
-    const { id, number, sum, giftCardUsed, earned } = await record(shop, tx, attempt, tender, consent);
+    const orderId = await payForOrder(shop, tx, cashier, attempt);
+    const { id, number, sum, giftCardUsed, earned } = await record(shop, tx, attempt, tender, consent, orderId);
     const details = { number, sum, bonusSpent, giftCardUsed, earned };
     await audit(shop, tx, { actorId: cashier.id, action: 'receipt', subjectId: id, details });
     return found(await findReceipts(tx, eq(receipts.id, id)));

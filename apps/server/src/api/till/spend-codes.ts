@@ -27,8 +27,8 @@ export async function textSpendCode(
     // A chain's tills may share one address, so each key or employee has its own allowance.
     ip: cashier.id,
     failure: 'sms_unavailable',
-    deliver: (code) =>
-      shop.sms.send(member.phone, `${code} — код для списания бонусов «Лукошко». Назовите его кассиру.`),
+    deliver: (code, deadline) =>
+      shop.sms.send(member.phone, `${code} — код для списания бонусов «Лукошко». Назовите его кассиру.`, deadline),
   });
 }
 

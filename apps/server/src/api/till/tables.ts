@@ -43,6 +43,7 @@ export const receipts = pgTable(
   (t) => [
     uniqueIndex().on(t.storeId, t.number, t.shift, t.register),
     index().on(t.storeId, t.seq),
+    uniqueIndex().on(t.orderId),
     index().on(t.cardId),
     index().on(t.profileId),
     index().on(t.createdAt),

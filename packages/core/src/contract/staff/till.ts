@@ -13,18 +13,21 @@ const TILLS = [...STORE_STAFF, 'till'] as const;
 const MAX_COUNTER = 999_999_999;
 
 export const cardNumber = anyText(40).transform(bareNumber).refine(isEan13, 'Проверьте номер: на карте 13 цифр');
+// Till software may send a number where we take text, and an empty string for nothing.
+const spelt = z.union([z.string(), z.int().transform(String)]);
+const blankIsNone = spelt.transform((given) => given.trim() || null);
 const counter = z.int().min(1).max(MAX_COUNTER);
 const receiptSum = kopecks.min(1, 'Введите сумму');
 /** A key and a store's employee have their own store; a manager names one. */
 const storeId = id.nullish();
 
 /** With its store, this is what makes a receipt, or a return, the same one when it is sent again. */
-const receiptKey = z.object({ register: text(40), shift: counter, number: counter });
+const receiptKey = z.object({ register: spelt.pipe(text(40)), shift: counter, number: counter });
 export type ReceiptKey = z.output<typeof receiptKey>;
 
 const sale = z.object({
   sum: receiptSum,
-  cardNumber: cardNumber.nullish(),
+  cardNumber: blankIsNone.pipe(cardNumber.nullable()).nullish(),
   bonusSpent: bonusCount.default(0),
   giftCardCode: anyText(60).transform(normaliseCode).nullish(),
 });
@@ -37,7 +40,9 @@ export const receiptForm = sale
     /** The one-use code that spending needs. */
     code: anyText(20).transform(bareNumber).nullish(),
     /** The app order that this receipt pays for. */
-    orderNumber: anyText(40).transform(orderNumberIn).pipe(z.int('Проверьте номер заказа')).nullish(),
+    orderNumber: blankIsNone
+      .pipe(anyText(40).transform(orderNumberIn).pipe(z.int('Проверьте номер заказа')).nullable())
+      .nullish(),
   })
   .refine(({ orderNumber, bonusSpent, giftCardCode }) => !orderNumber || !(bonusSpent || giftCardCode), {
     path: ['orderNumber'],

@@ -19,7 +19,7 @@ export const dealForm = z
     subtitle: anyText(200).default(''),
     image: ownPicture.nullable().default(null),
     ...ageRangeFields,
-    startsAt: instantInput,
+    startsAt: instantInput.default(() => new Date()),
     endsAt: instantInput,
     productIds: z.array(id).max(500, 'В акции может быть не больше 500 товаров').default([]),
     /** By variant. One with no sale price sells at its usual one. */

@@ -1,2 +1,0 @@
-ALTER TABLE "search_texts" ADD COLUMN "changed_by" bigint DEFAULT pg_current_xact_id()::text::bigint NOT NULL;--> statement-breakpoint
-CREATE INDEX "search_texts_changed_by_index" ON "search_texts" USING btree ("changed_by");

@@ -1,1 +1,0 @@
-CREATE UNIQUE INDEX "receipts_order_id_index" ON "receipts" USING btree ("order_id");

@@ -45,7 +45,7 @@ export function ReturnDialog({ receipt, onClose }: { receipt: Receipt; onClose()
           initial={nextKey}
           submit={async (body) => {
             setReturned(await api.returnReceipt({ params: { id: receipt.id }, body }));
-            countPast(body);
+            countPast(receiptReturnForm.parse(body));
           }}
           action="Оформить возврат"
         >

@@ -89,6 +89,12 @@ export async function rows<Row extends object>(db: Db, query: SQL): Promise<Row[
   return (await db.$client.query<Row>({ name: statementNames.get(text), text, values })).rows;
 }
 
+/** Makes several writes and a last statement one round trip. None of them sees what the others write. */
+export function together(writes: SQL[], last: SQL): SQL {
+  const named = writes.map((write, place) => sql`${sql.raw(`write${place}`)} as (${write})`);
+  return sql`with ${sql.join(named, sql`, `)} ${last}`;
+}
+
 /** An array as one parameter, as in `id = any(${array(ids)})`. */
 export function array(values: readonly unknown[]): SQLWrapper {
   return sql.param(values);

@@ -1,5 +1,5 @@
 import type { RoomKind } from '@lukoshko/core';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { rows, type Db } from '../db/database';
@@ -33,9 +33,14 @@ export interface Events {
 const CHANNEL = 'live';
 const RECONNECT_MS = 500;
 
+/** `publish` as an expression, to share another statement's round trip. */
+export function publishing(event: LiveEvent): SQL {
+  return sql`pg_notify(${CHANNEL}, ${JSON.stringify(event)})`;
+}
+
 /** Tells every server process, once the transaction has committed. */
 export async function publish(db: Db, event: LiveEvent): Promise<void> {
-  await rows(db, sql`select pg_notify(${CHANNEL}, ${JSON.stringify(event)})`);
+  await rows(db, sql`select ${publishing(event)}`);
 }
 
 export async function listenForEvents(connectionString: string, log: Logger): Promise<Events> {

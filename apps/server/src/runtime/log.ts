@@ -1,4 +1,4 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { destination, pino, type DestinationStream, type Logger } from 'pino';
 import { driverError } from '../db/errors';
 
 /** An error's kind, place and words. Its other fields, addresses and long numbers may be someone's data. */
@@ -16,8 +16,11 @@ function describeError(thrown: unknown): object {
   };
 }
 
-export function createLog(level: string, destination?: DestinationStream): Logger {
+/** A system call for each line would be a tenth of a request's cost. pino writes out the rest at exit. */
+const inBatches = (): DestinationStream => destination({ sync: true, minLength: 4096, periodicFlush: 200 });
+
+export function createLog(level: string, stream: DestinationStream = inBatches()): Logger {
   // Addresses hold tokens and phones, so a request is logged by its route's pattern alone.
   const serializers = { err: describeError, req: () => undefined, res: () => undefined };
-  return pino({ level, serializers }, destination);
+  return pino({ level, serializers }, stream);
 }

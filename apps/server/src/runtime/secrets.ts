@@ -1,4 +1,4 @@
-import { createHash, createHmac, randomBytes, randomInt } from 'node:crypto';
+import { createHmac, hash, randomBytes, randomInt } from 'node:crypto';
 import type { Shop } from '../shop';
 
 export const DIGITS = '0123456789';
@@ -13,7 +13,7 @@ export function randomToken(): string {
 
 /** For long random tokens, which need no key. */
 export function tokenHash(token: string): string {
-  return createHash('sha256').update(token).digest('base64url');
+  return hash('sha256', token, 'base64url');
 }
 
 /** For phones and short codes, whose plain hashes could be reversed by trying them all. */

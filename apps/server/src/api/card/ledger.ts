@@ -1,6 +1,6 @@
 import { BONUS_WAIT, formatBonuses, later, sumOf } from '@lukoshko/core';
-import { eq, sql } from 'drizzle-orm';
-import { rows, transaction, type Tx } from '../../db/database';
+import { eq, sql, type SQL } from 'drizzle-orm';
+import { rows, together, transaction, type Tx } from '../../db/database';
 import { found } from '../../db/errors';
 import type { Shop } from '../../shop';
 import { notify } from '../notices/notify';
@@ -19,17 +19,22 @@ export type Entry = Omit<typeof bonusTxns.$inferInsert, 'seq' | 'cardId' | 'crea
 /** Who made a purchase and where, as the statement shows it. */
 export type Origin = Pick<Entry, 'orderId' | 'receiptId' | 'storeId' | 'profileId'>;
 
+const saving = (card: LockedCard): SQL =>
+  sql`update cards set balance = ${card.balance}, pending = ${card.pending} where id = ${card.id}`;
+
 /** Locks a card, or the one it has merged into, and brings its balance up to the present. */
 export async function lockCard(shop: Shop, tx: Tx, cardId: string): Promise<LockedCard> {
-  const { mergedInto, ...card } = found(
-    await rows<LockedCard & { mergedInto: string | null }>(
+  const { mergedInto, hasDue, ...card } = found(
+    await rows<LockedCard & { mergedInto: string | null; hasDue: boolean }>(
       tx,
-      sql`select id, balance, pending, closed_at is not null as closed, merged_into as "mergedInto"
+      sql`select id, balance, pending, closed_at is not null as closed, merged_into as "mergedInto",
+                 exists (select from bonus_holds
+                         where card_id = ${cardId} and not released and available_at <= ${shop.clock.now()}) as "hasDue"
           from cards where id = ${cardId} for no key update`,
     ),
   );
   if (mergedInto) return lockCard(shop, tx, mergedInto);
-  if (card.pending > 0) await releaseDueHolds(shop, tx, card);
+  if (hasDue) await releaseDueHolds(shop, tx, card);
   return card;
 }
 
@@ -45,8 +50,10 @@ async function releaseDueHolds(shop: Shop, tx: Tx, card: LockedCard): Promise<vo
   card.pending -= arrived;
   const members = await rows<{ id: string }>(
     tx,
-    sql`with saved as (update cards set balance = ${card.balance}, pending = ${card.pending} where id = ${card.id})
-        select p.id from families f join profiles p on p.family_id = f.id where f.card_id = ${card.id}`,
+    together(
+      [saving(card)],
+      sql`select p.id from families f join profiles p on p.family_id = f.id where f.card_id = ${card.id}`,
+    ),
   );
   await notify(
     shop,
@@ -61,16 +68,18 @@ async function releaseDueHolds(shop: Shop, tx: Tx, card: LockedCard): Promise<vo
   );
 }
 
-async function append(shop: Shop, tx: Tx, card: LockedCard, given: Entry[]): Promise<void> {
+async function append(shop: Shop, tx: Tx, card: LockedCard, given: Entry[], writes: SQL[] = []): Promise<void> {
   const entries = given.filter((entry) => entry.amount !== 0);
   if (entries.length === 0) return;
   for (const { holdId, amount } of entries) card[holdId ? 'pending' : 'balance'] += amount;
   await rows(
     tx,
-    sql`with saved as (update cards set balance = ${card.balance}, pending = ${card.pending} where id = ${card.id})
-        insert into bonus_txns (card_id, created_at, amount, kind, hold_id, order_id, receipt_id, store_id, profile_id, note)
+    together(
+      [saving(card), ...writes],
+      sql`insert into bonus_txns (card_id, created_at, amount, kind, hold_id, order_id, receipt_id, store_id, profile_id, note)
         select ${card.id}, ${shop.clock.now()}, entry.* from json_to_recordset(${JSON.stringify(entries)}) as entry(
           amount int, kind text, "holdId" uuid, "orderId" uuid, "receiptId" uuid, "storeId" uuid, "profileId" uuid, note text)`,
+    ),
   );
 }
 
@@ -111,19 +120,20 @@ export interface Purchase {
   earned: number;
 }
 
-/** Takes what a purchase spends, and adds what it earns as pending. */
+/** Takes what a purchase spends, and adds what it earns as pending. The card must be open. */
 export async function postPurchase(
   shop: Shop,
   tx: Tx,
   card: LockedCard,
   { id, origin, spent, earned }: Purchase,
 ): Promise<void> {
-  if (earned > 0)
-    await rows(tx, sql`insert into bonus_holds (id, card_id, amount) values (${id}, ${card.id}, ${earned})`);
-  await post(shop, tx, card, [
+  const hold =
+    earned > 0 ? [sql`insert into bonus_holds (id, card_id, amount) values (${id}, ${card.id}, ${earned})`] : [];
+  const entries: Entry[] = [
     { ...origin, kind: 'order_spend', amount: -spent },
     { ...origin, kind: 'order_earn', amount: earned, holdId: id },
-  ]);
+  ];
+  await append(shop, tx, card, entries, hold);
 }
 
 /** The goods were handed over, so the purchase's bonuses start their wait. Its card must be locked. */

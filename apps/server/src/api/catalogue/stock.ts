@@ -29,11 +29,13 @@ export async function moveStock(
 ): Promise<void> {
   if (lines.length === 0) return;
   const { onHand, reserved } = MOVEMENTS[movement];
+  const [ids, counts] = [array(lines.map((line) => line.variantId)), array(lines.map((line) => line.qty))];
+  // The arrays are in subqueries for the reason given at anyId.
   const moved = await rows<{ variantId: string; before: number; after: number }>(
     tx,
     sql`with locked as (
           select s.variant_id, line.qty, s.on_hand - s.reserved as before
-          from unnest(${array(lines.map((line) => line.variantId))}::uuid[], ${array(lines.map((line) => line.qty))}::int[]) line(id, qty)
+          from unnest((select ${ids}::uuid[]), (select ${counts}::int[])) line(id, qty)
           join stock s on s.variant_id = line.id and s.location = ${location}
           order by s.variant_id for no key update of s
         )

@@ -38,27 +38,33 @@ async function scopeOf(shop: Shop, mirror: Mirror, query: ProductQuery): Promise
   };
 }
 
-type Sifted = Matches & { facets: Facets; examined: number };
+type Sifted = Matches & { facets: Facets; examined: number; firstPages: Record<string, Page<Tile>> };
 
 /** Each page and sort of a large list needs the same filtering. It is kept until anything in the catalogue changes. */
-const largeLists = new WeakMap<Mirror['edition'], LargeResults<Sifted>>();
+const largeLists = new LargeResults<Sifted>(32, ({ examined }) => examined);
 
 export async function listProducts(shop: Shop, query: ProductQuery): Promise<ProductList> {
   const { sort, limit, cursor, ...filters } = query;
   const mirror = await currentMirror(shop);
-  const kept = largeLists.get(mirror.edition) ?? new LargeResults<Sifted>(({ examined }) => examined);
-  largeLists.set(mirror.edition, kept);
 
   async function sift(): Promise<Sifted> {
     const scope = await scopeOf(shop, mirror, query);
     const sieve = new Sieve(mirror.goods, query);
-    return { ...scope, found: sieve.sift(scope.found), facets: sieve.facets(), examined: scope.found.length };
+    return {
+      ...scope,
+      found: sieve.sift(scope.found),
+      facets: sieve.facets(),
+      examined: scope.found.length,
+      firstPages: {},
+    };
   }
 
   // The mirror doesn't follow which goods are in a deal.
-  const sifted = await (query.dealId ? sift() : kept.get(filters, sift));
+  const sifted = await (query.dealId ? sift() : largeLists.get(mirror.edition, filters, sift));
   const { found, facets, searchedInstead = null } = sifted;
-  return { ...pickPage(mirror.goods, sifted, { sort, limit, cursor }), total: found.length, facets, searchedInstead };
+  const pick = (): Page<Tile> => pickPage(mirror.goods, sifted, { sort, limit, cursor });
+  const page = cursor ? pick() : (sifted.firstPages[`${sort} ${limit}`] ??= pick());
+  return { ...page, total: found.length, facets, searchedInstead };
 }
 
 /** The feed: goods in stock, the most ordered first. */

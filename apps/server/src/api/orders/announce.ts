@@ -1,6 +1,6 @@
 import { counted, type OrderStatus } from '@lukoshko/core';
 import type { Tx } from '../../db/database';
-import { publish } from '../../runtime/events';
+import { publish, type LiveEvent } from '../../runtime/events';
 import type { Job } from '../../runtime/jobs';
 import type { Shop } from '../../shop';
 import { notify } from '../notices/notify';
@@ -16,9 +16,13 @@ export const STATUS_NEWS: Record<OrderStatus, string> = {
   cancelled: 'Заказ отменён',
 };
 
+export function orderEvent({ id, profileId, storeId }: Pick<FullOrder, 'id' | 'profileId' | 'storeId'>): LiveEvent {
+  return { topic: 'order', orderId: id, profileId, storeId };
+}
+
 /** Lets open screens, the buyer's and the order desk's, know that the order has changed. */
-export function announceOrder(tx: Tx, { id, profileId, storeId }: FullOrder): Promise<void> {
-  return publish(tx, { topic: 'order', orderId: id, profileId, storeId });
+export function announceOrder(tx: Tx, order: FullOrder): Promise<void> {
+  return publish(tx, orderEvent(order));
 }
 
 export async function tellBuyer(shop: Shop, tx: Tx, { id, number, profileId }: FullOrder, body: string): Promise<void> {

@@ -1,26 +1,22 @@
 import { formatBonuses, quoteSchema, Refusal, splitOverUnits, type OrderRequest, type Quote } from '@lukoshko/core';
 import { sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 import { rows, transaction, type Tx } from '../../db/database';
 import { found } from '../../db/errors';
-import { inserterOf } from '../../db/records';
 import { keyedHash, tokenHash } from '../../runtime/secrets';
 import type { Shop } from '../../shop';
 import { lockCard, postPurchase } from '../card/ledger';
 import { removeOrdered } from '../cart/service';
 import { moveStock, refuseShortages } from '../catalogue/stock';
 import { lockGiftCard, moveGiftMoney } from '../gift-cards/spending';
-import { giftCards } from '../gift-cards/tables';
 import { lockMember } from '../profile/service';
 import { promoUses } from '../promo/tables';
 import { markWishesGiven } from '../wishes/giving';
-import { announceOrder } from './announce';
 import { destinationOf } from './destination';
 import { locationOf, orderById, type FullOrder } from './queries';
 import { giftCardFor, priceRequest } from './quote';
-import { isOpen, orderLines, orders } from './tables';
-
-const insertOrders = inserterOf(orders);
-const insertLines = inserterOf(orderLines);
+import { storeOrder } from './store';
+import { isOpen } from './tables';
 
 interface Attempt {
   profileId: string;
@@ -103,33 +99,22 @@ export async function placeOrder(
     // A code or a card that pays for nothing isn't used up.
     const promo = quote.promoDiscount > 0 ? quote.promo : null;
     const giftCardId = giftCard && quote.giftCardUsed > 0 ? giftCard.id : null;
-    const { id } = found(
-      await rows<{ id: string }>(
-        tx,
-        insertOrders([
-          {
-            ...quote,
-            ...destination,
-            ...attempt,
-            cardId: card.id,
-            status: 'placed',
-            statusHistory: [{ status: 'placed', at: createdAt.toISOString() }],
-            contactName: buyer.name,
-            contactPhone: buyer.phone,
-            promoCode: promo?.code,
-            giftCardId,
-            createdAt,
-          },
-        ]).append(sql` returning id`),
-      ),
-    );
-    const items = linesOf(quote);
-    await rows(tx, insertLines(items.map((line) => ({ ...line, orderId: id }))));
-    for (const bought of request.giftCards) {
-      await tx
-        .insert(giftCards)
-        .values({ ...bought, orderId: id, recipientHash: keyedHash(shop, bought.recipientPhone) });
-    }
+    const id = randomUUID();
+    const order = await storeOrder(shop, tx, request.giftCards, {
+      ...quote,
+      ...destination,
+      ...attempt,
+      id,
+      items: linesOf(quote),
+      cardId: card.id,
+      status: 'placed',
+      statusHistory: [{ status: 'placed', at: createdAt.toISOString() }],
+      contactName: buyer.name,
+      contactPhone: buyer.phone,
+      promoCode: promo?.code ?? null,
+      giftCardId,
+      createdAt,
+    });
     if (promo)
       await tx.insert(promoUses).values({ orderId: id, promoId: promo.id, phoneHash: keyedHash(shop, buyer.phone) });
     if (giftCardId)
@@ -141,12 +126,10 @@ export async function placeOrder(
       earned: quote.earned,
     });
     await markWishesGiven(tx, buyer, id);
-    if (request.fromCart) await removeOrdered(tx, profileId, items);
+    if (request.fromCart) await removeOrdered(tx, profileId, order.items);
 
-    const order = await orderById(tx, id);
-    await announceOrder(tx, order);
     // Last, because other buyers wait on these rows until the commit.
-    await moveStock(shop, tx, 'reserve', locationOf(order), items);
+    await moveStock(shop, tx, 'reserve', locationOf(order), order.items);
     return order;
   });
 }

@@ -1,7 +1,7 @@
 import { FULFILMENTS, ORDER_STATUSES, type Attributes, type Order, type UnitShare } from '@lukoshko/core';
 import { sql } from 'drizzle-orm';
 import { check, index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { moment, money, uuidKey } from '../../db/columns';
+import { moment, money } from '../../db/columns';
 import { cards } from '../card/tables';
 import { variants } from '../catalogue/tables';
 import { profiles } from '../profile/tables';
@@ -12,7 +12,7 @@ export const isOpen = sql`status not in ('delivered', 'cancelled')`;
 export const orders = pgTable(
   'orders',
   {
-    id: uuidKey(),
+    id: uuid().primaryKey(),
     number: integer().generatedByDefaultAsIdentity({ startWith: 1001 }).unique(),
     /** Null once the account is deleted. */
     profileId: uuid().references(() => profiles.id, { onDelete: 'set null' }),

@@ -30,12 +30,12 @@ export interface Member extends Pick<ProfileRow, 'id' | 'phone' | 'name' | 'defa
 }
 
 /** A person with the family and card that she is in now. */
-export async function memberOf(db: Db, profileId: string): Promise<Member> {
+export async function memberOf(db: Db, profileId: string, lock = sql``): Promise<Member> {
   const [member] = await rows<Member>(
     db,
-    sql`select p.id, p.phone, p.name, p.default_address_id as "defaultAddressId",
-               p.family_id as "familyId", f.card_id as "cardId"
-        from profiles p join families f on f.id = p.family_id where p.id = ${profileId}`,
+    sql`select id, phone, name, default_address_id as "defaultAddressId", family_id as "familyId",
+               (select card_id from families where id = p.family_id) as "cardId"
+        from profiles p where id = ${profileId} ${lock}`,
   );
   if (!member) throw new Refusal('unauthorized');
   return member;
@@ -43,7 +43,7 @@ export async function memberOf(db: Db, profileId: string): Promise<Member> {
 
 /** Makes one person's acts take turns: orders, joining, leaving, deletion, and adding to a capped list. */
 export async function lockMember(tx: Tx, profileId: string): Promise<Member> {
-  // Read in a second statement, which sees the family that a join we waited for has left her in.
-  await rows(tx, sql`select from profiles where id = ${profileId} for no key update`);
-  return memberOf(tx, profileId);
+  const member = await memberOf(tx, profileId, sql`for no key update`);
+  // A family that was founded while we waited for the lock is seen only by a new statement.
+  return member.cardId ? member : memberOf(tx, profileId);
 }

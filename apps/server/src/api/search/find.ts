@@ -19,7 +19,9 @@ export async function findAsTyped(db: Db, mirror: Mirror, text: string): Promise
   const { goods, tree, synonyms } = mirror;
   const readings = readingsOf(text, synonyms);
   if (readings.length === 0) return { found: [] };
-  const { found, skus } = await lookUp(db, goods, readings, skuLexeme(text));
+  // Plain Russian words are no SKU, and spare the database a second probe.
+  const sku = /^[а-яё ]+$/i.test(text) ? undefined : skuLexeme(text);
+  const { found, skus } = await lookUp(db, goods, readings, sku);
   const vocabulary = goods.vocabulary();
   const scorers = readings.map((reading) =>
     titleScorer(

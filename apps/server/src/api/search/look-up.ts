@@ -4,7 +4,6 @@ import { found } from '../../db/errors';
 import type { Good, Goods } from '../listing/goods';
 import { LargeResults } from '../listing/large-results';
 import { rootsOf } from './roots';
-import type { Vocabulary } from './vocabulary';
 
 interface Hits {
   found: Good[];
@@ -14,9 +13,9 @@ interface Hits {
 
 // A word such as «детский» makes the database read most of its table, so the latest such answers are kept. They hold
 // no price or stock, and they go with their vocabulary, which is replaced whenever any product's words change.
-const broadHits = new WeakMap<Vocabulary, LargeResults<Hits>>();
+const broadHits = new LargeResults<Hits>(32, (hits) => hits.found.length);
 
-async function askDatabase(db: Db, goods: Goods, readings: string[][], sku: string): Promise<Hits> {
+async function askDatabase(db: Db, goods: Goods, readings: string[][], sku?: string): Promise<Hits> {
   const words = [...new Set(readings.flat())];
   // Words are letters or digits alone, so they need no quoting. `format` puts in the database's stem of each.
   const anyForm = (word: string): string => {
@@ -25,6 +24,9 @@ async function askDatabase(db: Db, goods: Goods, readings: string[][], sku: stri
     return `(${[`%${words.indexOf(word) + 1}$L`, ...roots].join(' | ')})`;
   };
   const template = readings.map((reading) => reading.map(anyForm).join(' & ')).join(' | ');
+  const withSku = sku
+    ? sql`to_json(array(select product_seq from search_texts where words @@ (select ${sku}::tsquery)))`
+    : sql`'[]'::json`;
   const { byWords, bySku } = found(
     await rows<{ byWords: number[]; bySku: number[] }>(
       db,
@@ -33,7 +35,7 @@ async function askDatabase(db: Db, goods: Goods, readings: string[][], sku: stri
                    where words @@ (select format(${template}, variadic array(
                      select coalesce((tsvector_to_array(to_tsvector('russian', word)))[1], word)
                      from unnest((select ${array(words)}::text[])) word))::tsquery))) as "byWords",
-                 to_json(array(select product_seq from search_texts where words @@ (select ${sku}::tsquery))) as "bySku"`,
+                 ${withSku} as "bySku"`,
     ),
   );
   return {
@@ -43,8 +45,6 @@ async function askDatabase(db: Db, goods: Goods, readings: string[][], sku: stri
 }
 
 /** The goods on sale that have every word of some reading, in any form, or that have this SKU. */
-export function lookUp(db: Db, goods: Goods, readings: string[][], sku: string): Promise<Hits> {
-  const kept = broadHits.get(goods.vocabulary()) ?? new LargeResults<Hits>((hits) => hits.found.length);
-  broadHits.set(goods.vocabulary(), kept);
-  return kept.get([readings, sku], () => askDatabase(db, goods, readings, sku));
+export function lookUp(db: Db, goods: Goods, readings: string[][], sku?: string): Promise<Hits> {
+  return broadHits.get(goods.vocabulary(), [readings, sku], () => askDatabase(db, goods, readings, sku));
 }

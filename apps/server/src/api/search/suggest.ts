@@ -1,7 +1,8 @@
 import type { Suggestions } from '@lukoshko/core';
 import type { Shop } from '../../shop';
 import type { Good } from '../listing/goods';
-import { currentMirror } from '../listing/mirror';
+import { LargeResults } from '../listing/large-results';
+import { currentMirror, type Mirror } from '../listing/mirror';
 import { pickPage, pointsOf, WHOLLY_IN_TITLE } from '../listing/order';
 import { findGoods, type Matches } from './find';
 import { titleScorer } from './relevance';
@@ -64,9 +65,9 @@ function complete(vocabulary: Vocabulary, text: string): Completed | undefined {
   return { found, relevanceOf, phrases: phrases.slice(0, SHOWN.phrases).map((ending) => `${lead} ${ending}`.trim()) };
 }
 
-export async function suggest(shop: Shop, text: string): Promise<Suggestions> {
-  if (text.length < 2) return { phrases: [], categories: [], products: [] };
-  const mirror = await currentMirror(shop);
+type Suggested = Suggestions & { examined: number };
+
+async function suggestFrom(shop: Shop, mirror: Mirror, text: string): Promise<Suggested> {
   const vocabulary = mirror.goods.vocabulary();
   const matches: Matches & Partial<Completed> =
     complete(vocabulary, text) ?? complete(vocabulary, inOtherLayout(text)) ?? (await findGoods(shop.db, mirror, text));
@@ -80,10 +81,20 @@ export async function suggest(shop: Shop, text: string): Promise<Suggestions> {
     sampleOf(found).map((good) => [mirror.goods.categoryOf(good), 1 + pointsOf(relevanceOf?.(good) ?? 0)]),
   );
   return {
+    examined: found.length,
     phrases,
     categories: [...new Set([...named.map(({ id }) => id), ...holding])]
       .flatMap((id) => tree.get(id) ?? [])
       .slice(0, SHOWN.categories),
     products: pickPage(mirror.goods, matches, { limit: SHOWN.products }).items,
   };
+}
+
+/** Everyone types the same few first letters, and those match the most goods. */
+const broadSuggestions = new LargeResults<Suggested>(1000, ({ examined }) => examined);
+
+export async function suggest(shop: Shop, text: string): Promise<Suggestions> {
+  if (text.length < 2) return { phrases: [], categories: [], products: [] };
+  const mirror = await currentMirror(shop);
+  return broadSuggestions.get(mirror.edition, text, () => suggestFrom(shop, mirror, text));
 }

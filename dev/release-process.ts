@@ -12,13 +12,13 @@ export interface ReleaseProcess {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
-/** Starts the built server with these settings alone, for tests and benchmarks. */
+/** Starts the built server as `npm start` does, with these settings alone, for tests and benchmarks. */
 export async function startReleaseProcess(
   env: Record<string, string>,
   onLog?: (line: string) => void,
 ): Promise<ReleaseProcess> {
   // Run away from the checkout's .env, which could name a real gateway.
-  const server = spawn(process.execPath, ['main.js'], {
+  const server = spawn(process.execPath, ['--max-old-space-size=1024', 'main.js'], {
     cwd: BUILD_FOLDER,
     env: { PORT: '0', ...env },
     stdio: ['ignore', 'pipe', 'inherit'],

@@ -1,4 +1,6 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withStyles } = require('../../apps/mobile/metro-styles');
+const { extra } = require('./app.config');
 
-module.exports = withStyles(getDefaultConfig(__dirname));
+// A web build inlines the app's config, and Metro's cache wouldn't notice a new API address.
+module.exports = withStyles({ ...getDefaultConfig(__dirname), cacheVersion: JSON.stringify(extra) });

@@ -37,7 +37,7 @@ export async function joinFamily({ books, dice }) {
     family_full: card.members.length === 6,
     already_in_family: joiner.card.members[0] !== joiner,
     owner_has_members: joiner.card.members.length > 1,
-    card_in_debt: joiner.card.bonuses < 0,
+    card_in_debt: joiner.card.bonuses < 0 || card.bonuses < 0,
   });
   if (fault) return expectRefusal(joining, fault);
   await joining;

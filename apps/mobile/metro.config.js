@@ -1,4 +1,5 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 const { withStyles } = require('./metro-styles');
 
-module.exports = withStyles(getDefaultConfig(__dirname));
+// Expo's own config, plus the ids that tie a crash report to its source map.
+module.exports = withStyles(getSentryExpoConfig(__dirname, { includeWebReplay: false }));

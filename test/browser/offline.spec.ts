@@ -92,3 +92,18 @@ test('only a refused refresh signs her out, and then nothing of hers stays on th
   await signIn(shop, page, mother.phone);
   await expect(seen(page, formatCardNumber(number))).toBeVisible();
 });
+
+test('on a warm start, Home and Card are drawn before the server has answered anything', async ({ shop, phone }) => {
+  await addProduct(shop);
+  const mother = await addShopper(shop);
+  const { number } = await mother.api.getCard();
+  const page = await phone(mother);
+  for (const part of ['Мишка Тоша', number]) await stored(page, part);
+  await page.route('**/api/**', () => undefined);
+
+  await page.reload();
+  await expect(link(page, 'Мишка Тоша')).toBeVisible();
+  await page.getByRole('tab', { name: 'Карта' }).click();
+  await expect(seen(page, formatCardNumber(number))).toBeVisible();
+  await expect(seen(page, 'Нет сети')).toBeHidden();
+});

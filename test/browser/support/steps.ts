@@ -48,7 +48,9 @@ export async function applyCode(page, title, code) {
 }
 
 export async function expectBonuses(page, balance, pending) {
-  await page.goto('/card');
+  await page.goto('/card', { waitUntil: 'commit' });
+  // The cached card is drawn first. A test that went on then could move the clock in the middle of a token refresh.
+  await page.waitForResponse((response) => response.url().endsWith('/api/card') && response.ok());
   await expect(page.getByLabel(`Можно потратить: ${balance}`, { exact: true })).toBeVisible();
   await expect(page.getByLabel(`Ожидают: ${pending}`, { exact: true })).toBeVisible();
 }

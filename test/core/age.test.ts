@@ -1,4 +1,4 @@
-import { ageInMonths, birthDateFault, fitsAge } from '@lukoshko/core';
+import { ageInMonths, birthDateFault, fitsAge, formatAgeRange } from '@lukoshko/core';
 import { expect, test } from 'vitest';
 
 test.each([
@@ -22,4 +22,13 @@ test('a child born today in Vladivostok is valid while it is still yesterday in 
   expect(birthDateFault('2026-06-03', eveningInMoscow)).toBe('birth_date_future');
   expect(birthDateFault('2008-06-01', eveningInMoscow)).toBeNull();
   expect(birthDateFault('2008-05-31', eveningInMoscow)).toBe('birth_date_too_old');
+});
+
+test.each([
+  [24, 96, 'от 2 до 8 лет'],
+  [6, 24, 'от 6 месяцев до 2 лет'],
+  [0, 12, 'с рождения до 1 года'],
+  [36, null, 'от 3 лет'],
+])('the range from %i to %s months is formatted as "%s"', (ageMinMonths, ageMaxMonths, expected) => {
+  expect(formatAgeRange({ ageMinMonths, ageMaxMonths }).replaceAll('\u00a0', ' ')).toBe(expected);
 });

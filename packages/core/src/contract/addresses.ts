@@ -30,7 +30,7 @@ export function formatAddress({
   house,
   flat,
 }: Pick<Address, 'city' | 'street' | 'house' | 'flat'>): string {
-  return [city, street, house, flat && `кв. ${flat}`].filter(Boolean).join(', ');
+  return [city, street, house, flat && `кв.\u00a0${flat}`].filter(Boolean).join(', ');
 }
 
 export const addressRoutes = {

@@ -19,9 +19,12 @@ function afterPreposition(months: number): string {
     : counted(Math.round(months / 12), ['года', 'лет', 'лет']);
 }
 
-/** «от 6 месяцев до 2 лет», or null when the age is unknown. */
+/** «от 6 месяцев до 2 лет» or «от 2 до 8 лет»; null when both bounds are null. */
 export function formatAgeRange({ ageMinMonths, ageMaxMonths }: AgeRange): string | null {
   if (ageMinMonths === null && ageMaxMonths === null) return null;
   const from = ageMinMonths ? `от ${afterPreposition(ageMinMonths)}` : 'с рождения';
-  return ageMaxMonths && ageMaxMonths < MAX_AGE_MONTHS ? `${from} до ${afterPreposition(ageMaxMonths)}` : from;
+  if (!ageMaxMonths || ageMaxMonths >= MAX_AGE_MONTHS) return from;
+  const to = `до ${afterPreposition(ageMaxMonths)}`;
+  if (ageMinMonths && ageMinMonths % 12 === 0 && ageMaxMonths % 12 === 0) return `от ${ageMinMonths / 12} ${to}`;
+  return `${from} ${to}`;
 }

@@ -4,9 +4,7 @@ import { buy, line } from '../support/orders';
 import { addShopper } from '../support/people';
 import { button, expect, seen, test } from './support/fixtures';
 import { link, scan, signIn } from './support/steps';
-
-const storage = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
-const stored = (page, text) => expect.poll(() => storage(page)).toContain(text);
+import { readStorage, waitForStorage } from './support/storage';
 
 for (const [title, hours] of [
   ['a fresh access token', 0],
@@ -20,7 +18,7 @@ for (const [title, hours] of [
     const mother = await addShopper(shop);
     const { number } = await mother.api.getCard();
     const page = await phone(mother);
-    await stored(page, number);
+    await waitForStorage(page, number);
     network.cut();
     await shop.advance(hours);
 
@@ -57,7 +55,7 @@ test('the catalogue and orders open from the cache, and checkout waits for the c
   await mother.api.setCartLine({ params: { variantId: bear.variantId }, body: { qty: 1 } });
   const page = await phone(mother, '/catalogue');
   await link(page, 'Игрушки').click();
-  for (const part of ['facets', 'statusHistory', 'maxUnits']) await stored(page, part);
+  for (const part of ['facets', 'statusHistory', 'maxUnits']) await waitForStorage(page, part);
   network.cut();
 
   await page.goto('/orders');
@@ -77,7 +75,7 @@ test('only a refused refresh signs her out, and then nothing of hers stays on th
   const mother = await addShopper(shop);
   const { number } = await mother.api.getCard();
   const page = await phone(mother, '/card');
-  await stored(page, number);
+  await waitForStorage(page, number);
   await shop.advance(5);
   await page.route('**/auth/refresh', (route) => route.fulfill({ status: 502, body: 'Bad Gateway' }));
   await Promise.all([page.waitForResponse('**/auth/refresh'), page.reload()]);
@@ -86,7 +84,7 @@ test('only a refused refresh signs her out, and then nothing of hers stays on th
   await shop.guest.endSession({ body: mother.tokens });
   await page.unrouteAll();
   await expect(seen(page, 'Сеанс закончился')).toBeVisible();
-  await expect.poll(() => storage(page)).not.toMatch(new RegExp(`${number}|${mother.phone.slice(2)}|Анна`));
+  await expect.poll(() => readStorage(page)).not.toMatch(new RegExp(`${number}|${mother.phone.slice(2)}|Анна`));
   await button(page, 'Закрыть').click();
   await expect(seen(page, 'Сеанс закончился')).toBeHidden();
   await signIn(shop, page, mother.phone);
@@ -98,7 +96,7 @@ test('on a warm start, Home and Card are drawn before the server has answered an
   const mother = await addShopper(shop);
   const { number } = await mother.api.getCard();
   const page = await phone(mother);
-  for (const part of ['Мишка Тоша', number]) await stored(page, part);
+  for (const part of ['Мишка Тоша', number]) await waitForStorage(page, part);
   await page.route('**/api/**', () => undefined);
 
   await page.reload();

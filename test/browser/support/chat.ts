@@ -12,5 +12,3 @@ export async function choosePhoto(page, control, file = undefined) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), control.click()]);
   await chooser.setFiles(file ?? { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: await plainPhoto().toBuffer() });
 }
-
-export const storageDump = (page) => page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));

@@ -11,13 +11,15 @@ import type {
 /** Starts the key of every query about the signed-in person. Sign-out empties them all. */
 export const MINE = 'mine';
 
-export type Shelf = 'card' | 'account' | 'catalogue';
+export type CachePartition = 'card' | 'account' | 'chat' | 'catalogue';
 
 declare module '@tanstack/react-query' {
   interface Register {
     queryMeta: {
-      /** Keeps the answer on the phone for offline use. Never set it on health notes or a doctor's messages. */
-      shelf?: Shelf;
+      /** Persists the query for offline use. Health notes and doctor room messages must never be persisted. */
+      partition?: CachePartition;
+      /** Returns the data without the fields that must not be persisted. */
+      redactData?(data: unknown): unknown;
     };
     mutationMeta: {
       /** Queries to fetch again afterwards. */

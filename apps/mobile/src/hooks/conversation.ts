@@ -10,12 +10,13 @@ import { addressKey, useOutbox, type QueuedMessage, type RoomAddress } from '@/s
 import { useMyQuery } from './queries';
 
 /** A room's messages, kept up to date, and the way to load earlier ones. */
-export function useTranscript(roomId: string | undefined): { transcript: UseQueryResult<Transcript>; older: Action } {
+export function useTranscript(room: ChatRoom | undefined): { transcript: UseQueryResult<Transcript>; older: Action } {
+  const roomId = room?.id;
   const api = useApi();
   const { socket } = useServices();
   const cache = useQueryClient();
   const holder = useMemo(() => transcriptIn(cache, roomId), [cache, roomId]);
-  const transcript = useMyQuery(transcriptQuery(api, roomId));
+  const transcript = useMyQuery(transcriptQuery(api, room));
   const settled = transcript.data !== undefined && !transcript.isFetching;
   useEffect(() => (settled ? followRoom(api, socket, holder) : undefined), [api, socket, holder, settled]);
   return { transcript, older: useMutation(loadOlder(api, holder)) };

@@ -10,7 +10,7 @@ import { createCache } from './cache';
 import { forgetPerson } from './forget-person';
 import { watchReachability } from './reachability';
 import { useServices } from './services';
-import { clearPersonalShelves, openShelves } from './shelves';
+import { clearPersonalPartitions, startQueryPersistence } from './query-persistence';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -21,9 +21,9 @@ async function restore(connection: Connection, cache: QueryClient): Promise<() =
   const { profileId } = useSession.getState();
   // The iOS keychain outlives an uninstall.
   if (token && !profileId) void connection.signOut();
-  if (!profileId) await clearPersonalShelves();
+  if (!profileId) await clearPersonalPartitions();
   else if (token === null) await forgetPerson(cache);
-  return openShelves(cache);
+  return startQueryPersistence(cache);
 }
 
 function Stocked({ children }: { children: ReactNode }): ReactNode {
@@ -51,7 +51,7 @@ export function DataProvider({ children }: { children: ReactNode }): ReactNode {
     return () => {
       stopWatching();
       stopListening();
-      void restoring.then((closeShelves) => closeShelves());
+      void restoring.then((stopPersistence) => stopPersistence());
     };
   }, [connection, cache]);
 

@@ -3,7 +3,6 @@ import { useEffect, type ReactNode } from 'react';
 import { applyLiveEvent } from '@/api/modules/live';
 import { usePush } from '@/hooks/push';
 import { useOnline } from '@/hooks/queries';
-import { useDrafts } from '@/stores/outbox';
 import { useSession } from '@/stores/session';
 import { startCourier, watchKeptPhotos } from './courier';
 import { useApi, useServices } from './services';
@@ -21,12 +20,7 @@ export function LiveLink(): ReactNode {
   useEffect(() => watchKeptPhotos(services), [services]);
 
   useEffect(() => {
-    if (!profileId) return;
-    const stopCourier = startCourier(api, services);
-    return () => {
-      stopCourier();
-      useDrafts.setState({}, true);
-    };
+    if (profileId) return startCourier(api, services);
   }, [api, services, profileId]);
 
   useEffect(() => {

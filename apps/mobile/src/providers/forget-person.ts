@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { MINE } from '@/api/types';
 import { forgetPersonalStores } from '@/stores/stored';
-import { clearPersonalShelves } from './shelves';
+import { clearPersonalPartitions } from './query-persistence';
 
 /** Leaves nothing of the last person for the next one to see or send. */
 export async function forgetPerson(cache: QueryClient): Promise<void> {
@@ -11,5 +11,5 @@ export async function forgetPerson(cache: QueryClient): Promise<void> {
     // A reset goes back to a query's initial data, and an order has some.
     query.setState({ data: undefined, status: 'pending' });
   }
-  await clearPersonalShelves();
+  await clearPersonalPartitions();
 }

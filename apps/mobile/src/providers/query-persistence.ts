@@ -3,74 +3,86 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
   type PersistedClient,
+  type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
-import type { Shelf } from '@/api/types';
+import type { CachePartition } from '@/api/types';
 
-// Only a query that names a shelf is kept on the phone. Each shelf has its own key, so that nothing can crowd out the card.
+type DehydratedQuery = PersistedClient['clientState']['queries'][number];
 
-const PERSONAL: Shelf[] = ['card', 'account'];
-const SHELVES: Shelf[] = [...PERSONAL, 'catalogue'];
-/** Android's storage fails on values of about 2 MB, and a Cyrillic letter takes two bytes. */
-const MAX_CHARACTERS = 600_000;
-const KEPT_PAGES = 3;
-/** Raise it when a kept answer changes shape. */
-const FORMAT = '1';
+// Each partition has its own storage key and size limit, so catalogue pages cannot evict the card.
+const PERSONAL_PARTITIONS: CachePartition[] = ['card', 'account', 'chat'];
+const ALL_PARTITIONS: CachePartition[] = [...PERSONAL_PARTITIONS, 'catalogue'];
 
-const keyOf = (shelf: Shelf): string => `cache.${shelf}`;
+/** AsyncStorage on Android fails on values of about 2 MB, and a Cyrillic character takes two bytes. */
+const MAX_PARTITION_LENGTH = 600_000;
+const MAX_PERSISTED_PAGES = 3;
+/** Increment when a persisted response changes shape. */
+const FORMAT_VERSION = '1';
 
-function firstPages(data: unknown): unknown {
+const getStorageKey = (partition: CachePartition): string => `cache.${partition}`;
+
+function truncatePages(data: unknown): unknown {
   const { pages, pageParams } = (data ?? {}) as Partial<InfiniteData<unknown>>;
-  return pages && pageParams
-    ? { pages: pages.slice(0, KEPT_PAGES), pageParams: pageParams.slice(0, KEPT_PAGES) }
-    : data;
+  if (!pages || !pageParams) return data;
+  return { pages: pages.slice(0, MAX_PERSISTED_PAGES), pageParams: pageParams.slice(0, MAX_PERSISTED_PAGES) };
 }
 
-/** The freshest answers that fit. One whose last refetch failed is still the last good answer. */
-function serialize({ clientState, ...stamp }: PersistedClient): string {
-  let room = MAX_CHARACTERS;
-  const queries = [...clientState.queries]
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .map((query) => ({
-      ...query,
-      state: {
-        ...query.state,
-        data: firstPages(query.state.data),
-        status: 'success',
-        error: null,
-        fetchFailureReason: null,
-        isInvalidated: true,
-      },
-    }))
-    .filter((query) => (room -= JSON.stringify(query).length) > 0);
-  return JSON.stringify({ ...stamp, clientState: { mutations: [], queries } });
+/** Stores the last successful data even if a later refetch failed, marked stale so that it is refetched on mount. */
+function prepareQuery(query: DehydratedQuery): DehydratedQuery {
+  const { meta, state } = query;
+  const data = truncatePages(meta?.redactData ? meta.redactData(state.data) : state.data);
+  return {
+    ...query,
+    state: { ...state, data, status: 'success', error: null, fetchFailureReason: null, isInvalidated: true },
+  };
 }
 
-/** Fills the cache from the phone's storage and keeps that up to date, until the returned function is called. */
-export async function openShelves(queryClient: QueryClient): Promise<() => void> {
-  const stops = await Promise.all(
-    SHELVES.map(async (shelf) => {
-      const persister = createAsyncStoragePersister({
-        storage: AsyncStorage,
-        key: keyOf(shelf),
-        serialize,
-        throttleTime: shelf === 'card' ? 0 : 1000,
-      });
-      const options = { queryClient, persister, buster: FORMAT };
-      // A damaged shelf is discarded and filled again.
-      await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => undefined);
-      return persistQueryClientSubscribe({
-        ...options,
-        dehydrateOptions: {
-          shouldDehydrateQuery: ({ meta, state }) => meta?.shelf === shelf && state.data !== undefined,
-        },
-      });
+/** Keeps the most recently updated queries that fit in MAX_PARTITION_LENGTH. */
+function serializePartition({ clientState, ...header }: PersistedClient): string {
+  const newestFirst = [...clientState.queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  const queries: DehydratedQuery[] = [];
+  let totalLength = 0;
+  for (const query of newestFirst.map(prepareQuery)) {
+    totalLength += JSON.stringify(query).length;
+    if (totalLength > MAX_PARTITION_LENGTH) break;
+    queries.push(query);
+  }
+  return JSON.stringify({ ...header, clientState: { mutations: [], queries } });
+}
+
+async function persistPartition(queryClient: QueryClient, partition: CachePartition): Promise<() => void> {
+  const options: PersistQueryClientOptions = {
+    queryClient,
+    buster: FORMAT_VERSION,
+    maxAge: Infinity,
+    persister: createAsyncStoragePersister({
+      storage: AsyncStorage,
+      key: getStorageKey(partition),
+      serialize: serializePartition,
+      throttleTime: partition === 'card' ? 0 : 1000,
     }),
-  );
-  return () => stops.forEach((stop) => stop());
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ meta, state }) => meta?.partition === partition && state.data !== undefined,
+    },
+  };
+  // The library removes a corrupt value before it rejects, so the partition then starts empty.
+  await persistQueryClientRestore(options).catch(() => undefined);
+
+  // persistQueryClientSubscribe would serialize every partition on the JS thread after any query changes.
+  return queryClient.getQueryCache().subscribe(({ type, query }) => {
+    const isChange = type === 'updated' || type === 'removed';
+    if (isChange && query.meta?.partition === partition) void persistQueryClientSave(options);
+  });
 }
 
-export function clearPersonalShelves(): Promise<void> {
-  return AsyncStorage.multiRemove(PERSONAL.map(keyOf));
+/** Restores queries that set `meta.partition` and saves their changes until the returned function is called. */
+export async function startQueryPersistence(queryClient: QueryClient): Promise<() => void> {
+  const unsubscribers = await Promise.all(ALL_PARTITIONS.map((partition) => persistPartition(queryClient, partition)));
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+}
+
+export function clearPersonalPartitions(): Promise<void> {
+  return AsyncStorage.multiRemove(PERSONAL_PARTITIONS.map(getStorageKey));
 }

@@ -1,14 +1,15 @@
 import type { OwnRoomRequest } from '@lukoshko/core';
 import { randomUUID } from 'expo-crypto';
-import { create } from 'zustand';
 import { storedState } from './stored';
 
 /** Her own rooms are named by kind, so that she can write to one offline, before it has an id. */
 export type RoomAddress = OwnRoomRequest | { kind: 'community'; roomId: string };
 
+const DOCTOR_KEY_PREFIX = 'doctor-';
+
 export function addressKey(to: RoomAddress): string {
   if (to.kind === 'support') return to.kind;
-  return to.kind === 'doctor' ? to.childId : to.roomId;
+  return to.kind === 'doctor' ? DOCTOR_KEY_PREFIX + to.childId : to.roomId;
 }
 
 interface Draft {
@@ -30,8 +31,14 @@ export interface QueuedMessage extends Draft {
 /** Messages that the server hasn't acknowledged yet, oldest first. */
 export const useOutbox = storedState<{ queue: QueuedMessage[] }>('outbox', 'person', { queue: [] });
 
-/** What is being written in each room. It stays in memory, since it may tell of a child's health and never be sent. */
-export const useDrafts = create<Record<string, Draft | undefined>>(() => ({}));
+type DraftsByRoom = Record<string, Draft | undefined>;
+
+function removeDoctorDrafts(drafts: DraftsByRoom): DraftsByRoom {
+  return Object.fromEntries(Object.entries(drafts).filter(([key]) => !key.startsWith(DOCTOR_KEY_PREFIX)));
+}
+
+/** Drafts by `addressKey`. A doctor room's draft stays in memory, because it may contain health data and never be sent. */
+export const useDrafts = storedState<DraftsByRoom>('drafts', 'person', {}, removeDoctorDrafts);
 
 export function changeDraft(key: string, change: Partial<Draft>): void {
   useDrafts.setState((drafts) => ({ [key]: { text: '', ...drafts[key], ...change } }));

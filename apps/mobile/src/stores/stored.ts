@@ -5,13 +5,14 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 const restorers: (() => unknown)[] = [];
 const erasers: (() => void)[] = [];
 
-/** A store that survives a restart. One that belongs to the `person` is emptied when she signs out. */
+/** A store persisted to AsyncStorage. With `owner: 'person'` it is reset on sign-out. `partialize` selects what is saved. */
 export function storedState<State extends object>(
   name: string,
   owner: 'person' | 'phone',
   initial: State,
+  partialize = (state: State): State => state,
 ): UseBoundStore<StoreApi<State>> {
-  const store = create(persist(() => initial, { name, storage: createJSONStorage(() => AsyncStorage) }));
+  const store = create(persist(() => initial, { name, partialize, storage: createJSONStorage(() => AsyncStorage) }));
   restorers.push(store.persist.rehydrate);
   if (owner === 'person') erasers.push(() => store.setState(initial, true));
   return store;

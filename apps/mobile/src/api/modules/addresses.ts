@@ -12,7 +12,7 @@ const meta = { refreshes: [keys.addresses, keys.me] };
 export const addressesQuery = (api: ShopApi): Query<Address[]> => ({
   queryKey: keys.addresses,
   queryFn: () => allPages(api.listAddresses),
-  meta: { shelf: 'account' },
+  meta: { partition: 'account' },
 });
 
 export const saveAddress = (api: ShopApi): Mutation<AddressDraft, Address> => ({

@@ -7,14 +7,14 @@ export const cardQuery = (api: ShopApi): Query<Card> => ({
   queryKey: keys.card,
   queryFn: () => api.getCard(),
   gcTime: Infinity,
-  meta: { shelf: 'card' },
+  meta: { partition: 'card' },
 });
 
 export const statementQuery = (api: ShopApi): PagedQuery<Page<BonusTxn>> => ({
   queryKey: [...keys.card, 'statement'],
   queryFn: ({ pageParam: cursor }) => api.getCardHistory({ query: { cursor } }),
   ...byCursor,
-  meta: { shelf: 'account' },
+  meta: { partition: 'account' },
 });
 
 export const createSpendCode = (api: ShopApi): Mutation<void, { code: string; expiresAt: string }> => ({

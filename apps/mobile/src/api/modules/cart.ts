@@ -7,7 +7,7 @@ import type { Mutation, Query } from '../types';
 export const cartQuery = (api: ShopApi): Query<Cart> => ({
   queryKey: keys.cart,
   queryFn: () => api.getCart(),
-  meta: { shelf: 'account' },
+  meta: { partition: 'account' },
 });
 
 function withLine(cart: Cart, line: CartLine): Cart {

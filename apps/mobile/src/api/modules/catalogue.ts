@@ -3,7 +3,7 @@ import type { Category, Product, ProductFilter, ProductList, Suggestions } from 
 import { keys } from '../keys';
 import type { PagedQuery, Query } from '../types';
 
-const meta = { shelf: 'catalogue' } as const;
+const meta = { partition: 'catalogue' } as const;
 
 export const categoriesQuery = (api: ShopApi): Query<Category[]> => ({
   queryKey: keys.categories,

@@ -11,14 +11,17 @@ import { skipToken, type QueryClient, type QueryKey } from '@tanstack/react-quer
 import { keys } from '../keys';
 import type { Mutation, Query } from '../types';
 
-// Nothing here is on a shelf: even the list of rooms quotes a doctor.
-
 export const ROOMS = [...keys.chat, 'rooms'];
 const transcriptKey = (roomId: string | undefined): QueryKey => [...keys.chat, 'transcript', roomId];
+
+function removeDoctorMessages(rooms: ChatRoom[]): ChatRoom[] {
+  return rooms.map((room) => (room.kind === 'doctor' ? { ...room, lastMessage: null } : room));
+}
 
 export const roomsQuery = (api: ShopApi): Query<ChatRoom[]> => ({
   queryKey: ROOMS,
   queryFn: () => allPages(api.listRooms),
+  meta: { partition: 'chat', redactData: removeDoctorMessages },
 });
 
 export function changeListedRoom(cache: QueryClient, id: string, change: Partial<ChatRoom>): void {
@@ -33,14 +36,14 @@ export const roomQuery = (api: ShopApi, wanted: string | OwnRoomRequest): Query<
     typeof wanted === 'string' ? api.getRoom({ params: { id: wanted } }) : api.openRoom({ body: wanted }),
 });
 
-/** Read once; from then on `followRoom` keeps it true. */
-export const transcriptQuery = (api: ShopApi, roomId: string | undefined): Query<Transcript> => ({
-  queryKey: transcriptKey(roomId),
-  queryFn: roomId ? () => readTranscript(api, roomId) : skipToken,
+/** Fetched once and then updated by `followRoom`. A doctor room's transcript is not persisted. */
+export const transcriptQuery = (api: ShopApi, room: ChatRoom | undefined): Query<Transcript> => ({
+  queryKey: transcriptKey(room?.id),
+  queryFn: room ? () => readTranscript(api, room.id) : skipToken,
   staleTime: Infinity,
-  gcTime: 30 * MINUTE,
   refetchOnReconnect: true,
   structuralSharing: false,
+  meta: room?.kind === 'doctor' ? undefined : { partition: 'chat' },
 });
 
 export const transcriptIn = (cache: QueryClient, roomId: string | undefined): TranscriptHolder => ({

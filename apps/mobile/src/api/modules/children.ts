@@ -8,7 +8,7 @@ export type ChildDraft = z.input<typeof childForm> & { id?: string };
 
 const refreshes = [keys.children, keys.feed, keys.wishes, keys.chat];
 
-/** On no shelf, because it holds health notes. */
+/** Not persisted: the response contains `healthNotes`. */
 export const childrenQuery = (api: ShopApi): Query<Child[]> => ({
   queryKey: keys.children,
   queryFn: () => allPages(api.listChildren),

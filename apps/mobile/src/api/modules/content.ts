@@ -5,7 +5,7 @@ import type { PagedQuery, Query } from '../types';
 
 export type LegalSlug = Parameters<ShopApi['getLegalText']>[0]['params']['slug'];
 
-const meta = { shelf: 'catalogue' } as const;
+const meta = { partition: 'catalogue' } as const;
 
 export const dealsQuery = (api: ShopApi): PagedQuery<Page<Deal>> => ({
   queryKey: [...keys.content, 'deals'],

@@ -6,7 +6,12 @@ import { MINE, type Mutation, type Query } from '../types';
 // Another family means another card, other children and other wishes.
 const meta = { refreshes: [[MINE]] };
 
-export const familyQuery = (api: ShopApi): Query<Family> => ({ queryKey: keys.family, queryFn: () => api.getFamily() });
+export const familyQuery = (api: ShopApi): Query<Family> => ({
+  queryKey: keys.family,
+  queryFn: () => api.getFamily(),
+  // `invite.code` gives access to the family's bonuses.
+  meta: { partition: 'account', redactData: (family: Family) => ({ ...family, invite: null }) },
+});
 
 export const createInvite = (api: ShopApi): Mutation => ({
   mutationFn: () => api.createInvite(),

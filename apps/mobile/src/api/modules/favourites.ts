@@ -14,14 +14,14 @@ export const favouriteIdsQuery = (api: ShopApi): Query<string[]> => ({
   queryFn: async () => (await api.listFavouriteIds()).items,
   // Every tile reads this, and a tile scrolling into view is no reason to ask again.
   staleTime: 300_000,
-  meta: { shelf: 'account' },
+  meta: { partition: 'account' },
 });
 
 export const favouritesQuery = (api: ShopApi): PagedQuery<Page<Tile>> => ({
   queryKey: [...keys.favourites, 'tiles'],
   queryFn: ({ pageParam: cursor }) => api.listFavourites({ query: { cursor } }),
   ...byCursor,
-  meta: { shelf: 'account' },
+  meta: { partition: 'account' },
 });
 
 export const markFavourite = (api: ShopApi): Mutation<Marking> => ({

@@ -3,7 +3,7 @@ import type { GiftCard } from '@lukoshko/core';
 import { keys } from '../keys';
 import type { Query } from '../types';
 
-/** On no shelf, because a code is money. */
+/** Not persisted: anyone who reads `code` can spend the gift card. */
 export const giftCardsQuery = (api: ShopApi): Query<GiftCard[]> => ({
   queryKey: keys.giftCards,
   queryFn: () => allPages(api.listGiftCards),

@@ -7,6 +7,7 @@ export const inboxQuery = (api: ShopApi): PagedQuery<InboxPage> => ({
   queryKey: keys.notices,
   queryFn: ({ pageParam: cursor }) => api.listNotices({ query: { cursor } }),
   ...byCursor,
+  meta: { partition: 'account' },
 });
 
 export const markNoticesRead = (api: ShopApi): Mutation<number> => ({

@@ -24,13 +24,13 @@ export const ordersQuery = (api: ShopApi, state?: OrderState): PagedQuery<Page<O
   queryKey: [...orderListsKey, state],
   queryFn: ({ pageParam: cursor }) => api.listOrders({ query: { cursor, state } }),
   ...byCursor,
-  meta: { shelf: 'account' },
+  meta: { partition: 'account' },
 });
 
 export const orderQuery = (api: ShopApi, id: string): Query<Order> => ({
   queryKey: [...keys.orders, id],
   queryFn: () => api.getOrder({ params: { id } }),
-  meta: { shelf: 'account' },
+  meta: { partition: 'account' },
 });
 
 export const quoteQuery = (api: ShopApi, body: OrderDraft): Query<Quote> => ({

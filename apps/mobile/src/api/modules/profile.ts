@@ -9,7 +9,7 @@ export type ProfileChange = Parameters<ShopApi['updateMe']>[0]['body'];
 export const meQuery = (api: ShopApi): Query<Profile> => ({
   queryKey: keys.me,
   queryFn: () => api.getMe(),
-  meta: { shelf: 'account' },
+  meta: { partition: 'account' },
 });
 
 export const updateMe = (api: ShopApi): Mutation<ProfileChange> => ({

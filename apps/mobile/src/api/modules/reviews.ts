@@ -9,7 +9,7 @@ export const reviewsQuery = (api: ShopApi, productId: string): PagedQuery<Page<P
   queryKey: [...keys.products, productId, 'reviews'],
   queryFn: ({ pageParam: cursor }) => api.listReviews({ query: { productId, cursor } }),
   ...byCursor,
-  meta: { shelf: 'catalogue' },
+  meta: { partition: 'catalogue' },
 });
 
 export const ownReviewsQuery = (api: ShopApi, orderId: string): Query<Review[]> => ({

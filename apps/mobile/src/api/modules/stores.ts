@@ -7,5 +7,5 @@ export const storesQuery = (api: ShopApi): Query<Store[]> => ({
   queryKey: keys.stores,
   queryFn: () => allPages(api.listStores),
   staleTime: 60_000,
-  meta: { shelf: 'catalogue' },
+  meta: { partition: 'catalogue' },
 });

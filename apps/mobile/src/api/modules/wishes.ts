@@ -11,6 +11,7 @@ export const wishesQuery = (api: ShopApi, childId?: string): PagedQuery<Page<Wis
   queryKey: [...keys.wishes, childId],
   queryFn: ({ pageParam: cursor }) => api.listWishes({ query: { childId, cursor } }),
   ...byCursor,
+  meta: { partition: 'account' },
 });
 
 export const addWish = (api: ShopApi): Mutation<{ childId: string; variantId: string }, Wish> => ({

@@ -2,13 +2,13 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Chip, PagedList, Rail, Screen } from '@/components/common';
 import { WishCard } from '@/components/wishes/WishCard';
-import { useChildren } from '@/hooks/children';
+import { useChildrenWithFallback } from '@/hooks/children';
 import { TO_CATALOGUE } from '@/hooks/navigation';
 import { useWishes } from '@/hooks/wishes';
 
 export default function Wishes(): ReactNode {
   const [childId, setChildId] = useState(useLocalSearchParams<{ childId?: string }>().childId);
-  const { data: children = [] } = useChildren();
+  const { data: children = [] } = useChildrenWithFallback();
   const choices = [{ id: undefined, name: 'Все дети' }, ...children];
   return (
     <Screen title="Списки желаний" guest={{ icon: 'star', text: 'Близкие увидят, что подарить ребёнку.' }}>

@@ -24,7 +24,7 @@ const BUBBLE_BONES = (
 );
 
 export function Conversation({ to, room }: { to: RoomAddress; room: UseQueryResult<ChatRoom> }): ReactNode {
-  const { transcript, older } = useTranscript(room.data?.id);
+  const { transcript, older } = useTranscript(room.data);
   const { messages = [], olderCursor, revision } = transcript.data ?? {};
   const unsent = useUnsent(to, messages);
   const [inMenu, setInMenu] = useState<ChatMessage | null>(null);

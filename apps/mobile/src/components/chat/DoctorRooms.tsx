@@ -1,7 +1,7 @@
 import { formatAge } from '@lukoshko/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useChildren } from '@/hooks/children';
+import { useChildrenWithFallback } from '@/hooks/children';
 import { useRooms } from '@/hooks/rooms';
 import { useSession } from '@/stores/session';
 import { EmptyState, NotYet, RowGroup, Txt } from '../common';
@@ -11,7 +11,7 @@ import { RoomRow } from './RoomRow';
 export function DoctorRooms(): ReactNode {
   const myId = useSession((session) => session.profileId);
   const rooms = useRooms().data;
-  const children = useChildren();
+  const children = useChildrenWithFallback();
   const own = children.data?.filter(({ createdBy }) => createdBy === myId);
   if (!own) return <NotYet query={children} />;
   if (own.length === 0) {

@@ -28,12 +28,13 @@ export function useDeliveryAddress(id?: string): Address | undefined {
 export function useAddressForm(address?: Address): AddressForm {
   const saving = useMutation(saveAddress(useApi()));
   const isFirst = !useAddresses().data?.length;
-  const { control, handleSubmit, formState } = useForm({
+  const { control, setFocus, handleSubmit, formState } = useForm({
     resolver: zodResolver(addressForm),
     defaultValues: address ?? { label: isFirst ? 'Дом' : '', city: '', street: '', house: '', flat: '', comment: '' },
   });
   return {
     control,
+    setFocus,
     unsaved: formState.isDirty,
     saving: saving.isPending,
     save: (onSuccess) => handleSubmit((draft) => saving.mutate({ ...draft, id: address?.id }, { onSuccess }))(),

@@ -19,7 +19,7 @@ export type ChildForm = RecordForm<typeof typedChild, Child>;
 /** The form for a new child or an existing one. A new child becomes the chosen one. */
 export function useChildForm(child?: Child): ChildForm {
   const { name = '', birthDate = '', sex = 'unset', clothingSize, healthNotes } = child ?? {};
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, setFocus, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(typedChild),
     defaultValues: {
       name,
@@ -42,6 +42,7 @@ export function useChildForm(child?: Child): ChildForm {
   });
   return {
     control,
+    setFocus,
     unsaved: formState.isDirty,
     saving: saving.isPending,
     save: (onSuccess) => handleSubmit((draft) => saving.mutate({ ...draft, id: child?.id }, { onSuccess }))(),

@@ -8,6 +8,7 @@ import { TAB_BAR_HEIGHT } from '@/constants/theme';
 import { askToConfirm } from '@/stores/overlays';
 
 export type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+export { useScrollToTop } from '@react-navigation/native';
 
 /** Back, or Home when the screen was opened by a link. */
 export function goBack(): void {

@@ -26,10 +26,14 @@ export function useDeleteMe(): Action {
 }
 
 export function useNameForm(name: string): RecordForm<typeof nameForm, unknown> {
-  const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(nameForm), defaultValues: { name } });
+  const { control, setFocus, handleSubmit, formState } = useForm({
+    resolver: zodResolver(nameForm),
+    defaultValues: { name },
+  });
   const { mutate, isPending } = useUpdateMe();
   return {
     control,
+    setFocus,
     unsaved: formState.isDirty,
     saving: isPending,
     save: (onSuccess) => handleSubmit((change) => mutate(change, { onSuccess }))(),

@@ -4,7 +4,8 @@ import { CodeStep } from '@/components/auth/CodeStep';
 import { FirstChildStep } from '@/components/auth/FirstChildStep';
 import { NameStep } from '@/components/auth/NameStep';
 import { PhoneStep } from '@/components/auth/PhoneStep';
-import { Header, Screen } from '@/components/common';
+import { Header, Screen, SIGN_IN_OFFLINE_TEXT } from '@/components/common';
+import { useAndroidBackButton } from '@/hooks/back-button';
 import { goBack } from '@/hooks/navigation';
 import type { SentCode } from '@/hooks/session';
 import { useOverlays } from '@/stores/overlays';
@@ -24,18 +25,24 @@ export default function SignIn(): ReactNode {
   const [sent, setSent] = useState<SentCode>();
   useEffect(() => resume, []);
   const onBack = step === 'code' ? (): void => setStep('phone') : goBack;
+  useAndroidBackButton(step === 'code', onBack);
   const onSent = (code: SentCode): void => {
     setSent(code);
     setStep('code');
   };
-  return (
-    <Screen header={<Header title="Вход" onBack={onBack} />} offlineText="Нет сети. Для входа нужен интернет.">
+  const header = (
+    <>
+      <Header title="Вход" onBack={onBack} />
       <View aria-hidden className="h-1 bg-neutral-tint">
         <View
           className="h-1 rounded-r-full bg-primary-fill"
           style={{ width: `${(100 * (STEPS.indexOf(step) + 1)) / STEPS.length}%` }}
         />
       </View>
+    </>
+  );
+  return (
+    <Screen header={header} offlineText={SIGN_IN_OFFLINE_TEXT}>
       {step === 'phone' && <PhoneStep known={sent?.phone} onSent={onSent} />}
       {step === 'code' && sent && (
         <CodeStep sent={sent} onSent={onSent} onSignedIn={({ name }) => (name ? goBack() : setStep('name'))} />

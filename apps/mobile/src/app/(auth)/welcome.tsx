@@ -2,7 +2,7 @@ import { EARN_PERCENT } from '@lukoshko/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Art, Body, Button, Panel, Row, Screen, Txt } from '@/components/common';
+import { Art, Body, Button, Panel, Row, Screen, SIGN_IN_OFFLINE_TEXT, Txt } from '@/components/common';
 import { openSignIn } from '@/hooks/session';
 import { useMilestones } from '@/stores/session';
 
@@ -25,7 +25,7 @@ export default function Welcome(): ReactNode {
     </>
   );
   return (
-    <Screen>
+    <Screen offlineText={SIGN_IN_OFFLINE_TEXT}>
       <Body footer={footer}>
         <Panel tone="primary" className="grow items-center justify-center gap-1">
           <Art name="logo" size={128} />

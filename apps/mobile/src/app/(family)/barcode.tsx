@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { CardBarcode } from '@/components/card/CardBarcode';
-import { Loaded, Screen } from '@/components/common';
+import { Loaded, PanelSkeleton, Screen } from '@/components/common';
 import { useBrightScreen } from '@/hooks/brightness';
 import { useCard } from '@/hooks/card';
 
@@ -14,7 +14,7 @@ export default function FullBarcode(): ReactNode {
       guest={{ icon: 'card', text: 'Карта появится сразу после входа.' }}
       offlineText="Нет сети. Штрихкод работает и без неё."
     >
-      <Loaded query={useCard()}>
+      <Loaded query={useCard()} skeleton={<PanelSkeleton />}>
         {({ number }) => (
           <View className="flex-1 items-center justify-center overflow-hidden">
             <View style={{ transform: [{ rotate: '90deg' }] }}>

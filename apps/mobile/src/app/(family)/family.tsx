@@ -1,7 +1,7 @@
 import { formatCardNumber, formatMoney } from '@lukoshko/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Body, Loaded, Row, RowGroup, Screen } from '@/components/common';
+import { Body, Loaded, PanelSkeleton, Row, RowGroup, Screen } from '@/components/common';
 import { InvitePanel } from '@/components/family/InvitePanel';
 import { Members } from '@/components/family/Members';
 import { useFamily } from '@/hooks/family';
@@ -12,7 +12,7 @@ export default function FamilyPage(): ReactNode {
   const myId = useSession((session) => session.profileId);
   return (
     <Screen title="Семья" guest={{ icon: 'family', text: 'Копите бонусы на одной карте с близкими.' }}>
-      <Loaded query={query}>
+      <Loaded query={query} skeleton={<PanelSkeleton />}>
         {(family) => (
           <Body onRefresh={query.refetch}>
             <InvitePanel family={family} isOwner={family.ownerId === myId} />

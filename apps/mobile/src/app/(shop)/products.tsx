@@ -13,11 +13,9 @@ export default function Products(): ReactNode {
   const { data: categories = [] } = useCategories();
   const category = categories.find(({ id }) => id === categoryId);
   const inner = categories.filter(({ parentId }) => parentId === categoryId);
+  const uncategorizedTitle = ageMonths === undefined ? 'Все товары' : suitsAgeTitle(ageMonths);
   return (
-    <Screen
-      title={category?.title ?? (ageMonths === undefined ? 'Все товары' : suitsAgeTitle(ageMonths))}
-      action={<CartButton />}
-    >
+    <Screen title={categoryId ? (category?.title ?? 'Каталог') : uncategorizedTitle} action={<CartButton />}>
       <ProductBrowser
         scope={{ categoryId, ageMonths }}
         empty={{
@@ -34,6 +32,7 @@ export default function Products(): ReactNode {
                   key={id}
                   small
                   look="soft"
+                  className="max-w-64"
                   title={title}
                   onPress={() => router.push(`/products?categoryId=${id}`)}
                 />

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { ProductBrowser } from '@/components/catalogue/ProductBrowser';
 import { Body, Screen } from '@/components/common';
+import { CategoryShortcuts } from '@/components/search/CategoryShortcuts';
 import { RecentSearches, Suggestions } from '@/components/search/Hints';
 import { SearchBar } from '@/components/search/SearchBar';
 import { TO_CATALOGUE } from '@/hooks/navigation';
@@ -35,7 +36,10 @@ export default function Search(): ReactNode {
           }}
         />
       ) : (
-        <Body>{text ? <Suggestions typed={text} onSearch={search} /> : <RecentSearches onSearch={search} />}</Body>
+        <Body>
+          {text ? <Suggestions typed={text} onSearch={search} /> : <RecentSearches onSearch={search} />}
+          {!text && <CategoryShortcuts />}
+        </Body>
       )}
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Body, EmptyState, Loaded, Note, Screen } from '@/components/common';
+import { Body, EmptyState, Loaded, Note, PanelSkeleton, Screen } from '@/components/common';
 import { StoreFinder } from '@/components/stores/StoreFinder';
 import { useProduct } from '@/hooks/catalogue';
 import { TO_CATALOGUE } from '@/hooks/navigation';
@@ -17,7 +17,7 @@ export default function Stores(): ReactNode {
         {product && variant && (
           <Note glyph="inventory-2" text={[product.title, ...Object.values(variant.attributes)].join(' · ')} />
         )}
-        <Loaded query={stores}>
+        <Loaded query={stores} skeleton={<PanelSkeleton />}>
           {(all) =>
             all.length > 0 ? (
               <StoreFinder stores={all} variant={variant} />

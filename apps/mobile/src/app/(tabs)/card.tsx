@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { CardFace } from '@/components/card/CardFace';
 import { RecentEntries } from '@/components/card/RecentEntries';
 import { SpendCode } from '@/components/card/SpendCode';
-import { Body, Bone, Loaded, Row, RowGroup, Screen, Skeleton, TabTitle } from '@/components/common';
+import { Body, Loaded, PanelSkeleton, Row, RowGroup, Screen, TabTitle } from '@/components/common';
 import { useCard, useStatement } from '@/hooks/card';
 
 export default function CardTab(): ReactNode {
@@ -19,15 +19,7 @@ export default function CardTab(): ReactNode {
       }}
       offlineText="Нет сети. Штрихкод работает и без неё."
     >
-      <Loaded
-        query={card}
-        skeleton={
-          <Skeleton>
-            <Bone className="h-80" />
-            <Bone className="h-14" />
-          </Skeleton>
-        }
-      >
+      <Loaded query={card} skeleton={<PanelSkeleton />}>
         {(shown) => (
           <Body onRefresh={() => Promise.all([card.refetch(), statement.refetch()])}>
             <CardFace card={shown} />

@@ -7,7 +7,7 @@ import { Body, Button } from '../common';
 import { AddressFields } from './AddressFields';
 
 export function AddressEditor({ address }: { address?: Address }): ReactNode {
-  const { control, unsaved, saving, save } = useAddressForm(address);
+  const { control, setFocus, unsaved, saving, save } = useAddressForm(address);
   const leave = useLeaveGuard(unsaved);
   const removal = useRemoveAddress();
   const remove = (saved: Address): void =>
@@ -19,7 +19,7 @@ export function AddressEditor({ address }: { address?: Address }): ReactNode {
     });
   return (
     <Body footer={<Button title="Сохранить" busy={saving} onPress={() => save(leave)} />}>
-      <AddressFields control={control} />
+      <AddressFields control={control} setFocus={setFocus} />
       {address && (
         <Button look="danger" title="Удалить адрес" busy={removal.isPending} onPress={() => remove(address)} />
       )}

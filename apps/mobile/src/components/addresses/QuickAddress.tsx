@@ -6,11 +6,11 @@ import { AddressFields } from './AddressFields';
 
 /** Asks for an address in the middle of a purchase, which then carries on. */
 export function QuickAddress({ onSaved }: { onSaved?(address: Address): void }): ReactNode {
-  const { control, saving, save } = useAddressForm();
+  const { control, setFocus, saving, save } = useAddressForm();
   return (
     <>
       <Txt>Куда привезти? Запомним адрес для следующих покупок.</Txt>
-      <AddressFields control={control} />
+      <AddressFields control={control} setFocus={setFocus} />
       <Button title="Сохранить адрес" busy={saving} onPress={() => save(onSaved)} />
     </>
   );

@@ -5,7 +5,7 @@ import { Body, Button } from '../common';
 import { Question } from './Question';
 
 export function FirstChildStep({ onDone }: { onDone(): void }): ReactNode {
-  const { control, saving, save } = useChildForm();
+  const { control, setFocus, saving, save } = useChildForm();
   return (
     <Body
       footer={
@@ -16,7 +16,7 @@ export function FirstChildStep({ onDone }: { onDone(): void }): ReactNode {
       }
     >
       <Question icon="baby" title="Расскажите о ребёнке" text="Подберём товары и акции по возрасту." />
-      <ChildFields control={control} />
+      <ChildFields control={control} setFocus={setFocus} />
     </Body>
   );
 }

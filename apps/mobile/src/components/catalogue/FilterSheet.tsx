@@ -1,7 +1,8 @@
 import { AGE_BANDS, attrFilter, formatGoods, type AgeBandId, type ProductFilter } from '@lukoshko/core';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useCounts } from '@/hooks/catalogue';
-import { Button, SwitchRow } from '../common';
+import { Button, Sheet, SwitchRow } from '../common';
 import { FacetChips } from './FacetChips';
 import { PriceRange } from './PriceRange';
 
@@ -22,13 +23,14 @@ export function countRefinements(refinements: Refinements): number {
 }
 
 interface Props {
+  open: boolean;
   scope: ProductFilter;
   chosen: Refinements;
   onChange(chosen: Refinements): void;
-  onDone(): void;
+  onClose(): void;
 }
 
-export function Filters({ scope, chosen, onChange, onDone }: Props): ReactNode {
+export function FilterSheet({ open, scope, chosen, onChange, onClose }: Props): ReactNode {
   const { facets, total } = useCounts({ ...scope, ...chosen }) ?? {};
   const change = (part: Refinements): void => onChange({ ...chosen, ...part });
   const ages = AGE_BANDS.map(({ id, title }) => ({
@@ -38,10 +40,16 @@ export function Filters({ scope, chosen, onChange, onDone }: Props): ReactNode {
   }));
   const reset = (): void => {
     onChange({});
-    onDone();
+    onClose();
   };
+  const footer = (
+    <View className="flex-row gap-2">
+      {countRefinements(chosen) > 0 && <Button look="soft" title="Сбросить" onPress={reset} />}
+      <Button className="flex-1" title={total ? `Показать ${formatGoods(total)}` : 'Готово'} onPress={onClose} />
+    </View>
+  );
   return (
-    <>
+    <Sheet open={open} title="Фильтры" onClose={onClose} footer={footer}>
       <SwitchRow
         title="Только в наличии"
         caption={facets && formatGoods(facets.inStock)}
@@ -65,8 +73,6 @@ export function Filters({ scope, chosen, onChange, onDone }: Props): ReactNode {
         chosen={chosen.brand}
         onChange={(brand) => change({ brand })}
       />
-      <Button title={total ? `Показать ${formatGoods(total)}` : 'Готово'} onPress={onDone} />
-      {countRefinements(chosen) > 0 && <Button small look="link" title="Сбросить всё" onPress={reset} />}
-    </>
+    </Sheet>
   );
 }

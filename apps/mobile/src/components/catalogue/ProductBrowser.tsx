@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useProducts } from '@/hooks/catalogue';
 import { Chip, ChoiceRow, Note, Rail, Sheet, Txt, type EmptyStateProps } from '../common';
-import { countRefinements, Filters, type Refinements } from './Filters';
+import { countRefinements, FilterSheet, type Refinements } from './FilterSheet';
 import { ProductGrid } from './ProductGrid';
 
 const SORT_TITLES: Record<ProductSort, string> = {
@@ -66,9 +66,13 @@ export function ProductBrowser({ scope, empty, intro }: Props): ReactNode {
   return (
     <>
       <ProductGrid query={products} header={header} empty={active ? overFiltered : empty} />
-      <Sheet open={sheet === 'filters'} title="Фильтры" onClose={close}>
-        <Filters scope={{ ...scope, sort }} chosen={refinements} onChange={refine} onDone={close} />
-      </Sheet>
+      <FilterSheet
+        open={sheet === 'filters'}
+        scope={{ ...scope, sort }}
+        chosen={refinements}
+        onChange={refine}
+        onClose={close}
+      />
       <Sheet open={sheet === 'sort'} title="Что показать сначала" onClose={close}>
         <View>
           {(scope.q ? [undefined, ...PRODUCT_SORTS] : PRODUCT_SORTS).map((value) => (

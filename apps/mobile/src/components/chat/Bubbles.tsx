@@ -72,7 +72,7 @@ export const StoredBubble = memo(function StoredBubble({ message, mine, named, o
   return (
     <View className="gap-1">
       {named && !mine && (
-        <Txt kind="tiny" tone={senderRole === 'user' ? 'primary' : 'family'} numberOfLines={1} className="px-1">
+        <Txt kind="tiny" tone={senderRole === 'user' ? 'primary' : 'family'} className="px-1">
           {senderRole === 'user' ? senderName : `${senderName} · ${STAFF_TITLES[senderRole]}`}
         </Txt>
       )}

@@ -8,7 +8,7 @@ import { Body, Button, Field } from '../common';
 import { ChildFields } from './ChildFields';
 
 export function ChildEditor({ child }: { child?: Child }): ReactNode {
-  const { control, unsaved, saving, save } = useChildForm(child);
+  const { control, setFocus, unsaved, saving, save } = useChildForm(child);
   const leave = useLeaveGuard(unsaved);
   const removal = useRemoveChild();
   const remove = ({ id }: Child): void =>
@@ -20,7 +20,7 @@ export function ChildEditor({ child }: { child?: Child }): ReactNode {
     });
   return (
     <Body footer={<Button title="Сохранить" busy={saving} onPress={() => save(leave)} />}>
-      <ChildFields control={control} />
+      <ChildFields control={control} setFocus={setFocus} />
       <Field
         control={control}
         name="healthNotes"

@@ -8,11 +8,17 @@ import { Chip, ChipWrap, Field } from '../common';
 
 const SEX_TITLES = { m: 'Мальчик', f: 'Девочка', unset: 'Не указывать' };
 
-export function ChildFields({ control }: Pick<ChildForm, 'control'>): ReactNode {
+export function ChildFields({ control, setFocus }: Pick<ChildForm, 'control' | 'setFocus'>): ReactNode {
   const sex = useController({ control, name: 'sex' }).field;
   return (
     <View className="gap-1">
-      <Field control={control} name="name" label="Имя ребёнка" autoCapitalize="words" />
+      <Field
+        control={control}
+        name="name"
+        label="Имя ребёнка"
+        autoCapitalize="words"
+        onNext={() => setFocus('birthDate')}
+      />
       <Field
         control={control}
         name="birthDate"

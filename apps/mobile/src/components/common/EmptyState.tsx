@@ -23,7 +23,7 @@ export function EmptyState({ icon, title, text, action }: EmptyStateProps): Reac
         {title}
       </Txt>
       <Txt className="max-w-full text-center">{text}</Txt>
-      {action && <Button {...action} className="mt-4 w-60 max-w-full" />}
+      {action && <Button {...action} className="mt-4 min-w-56 max-w-full" />}
     </View>
   );
 }

@@ -15,6 +15,8 @@ interface Props<Values extends FieldValues, Parsed> extends TextInputProps {
   hint?: string;
   prefix?: string;
   mask?: Mask;
+  /** Turns the keyboard's return key into "Next", which calls this and keeps the keyboard open. */
+  onNext?(): void;
 }
 
 /** The look of typed text. The frame around it shows the focus. */
@@ -39,6 +41,7 @@ export function Field<Values extends FieldValues, Parsed>({
   hint,
   prefix,
   mask,
+  onNext,
   className = '',
   style,
   onChangeText,
@@ -78,6 +81,7 @@ export function Field<Values extends FieldValues, Parsed>({
             input.multiline ? { minHeight: 104, textAlignVertical: 'top' } : { minHeight: 50 },
             style,
           ]}
+          {...(onNext && { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: onNext })}
           {...input}
         />
       </View>

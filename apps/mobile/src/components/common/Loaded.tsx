@@ -11,20 +11,22 @@ interface AwaitedProps {
   skeleton?: ReactNode;
 }
 
+export function NotFoundState(): ReactNode {
+  return (
+    <EmptyState
+      icon="search"
+      title="Здесь ничего нет"
+      text="Возможно, ссылка устарела."
+      action={{ title: 'Вернуться', onPress: goBack }}
+    />
+  );
+}
+
 /** What stands in for data that hasn't come: a skeleton, or why it failed. */
 export function NotYet({ query, skeleton = <RowsSkeleton /> }: AwaitedProps): ReactNode {
   const error = query.isPaused ? query.failureReason : query.error;
   if (!error) return skeleton;
-  if (isRefusal(error, 'not_found', 'invalid_input', 'forbidden')) {
-    return (
-      <EmptyState
-        icon="search"
-        title="Здесь ничего нет"
-        text="Возможно, ссылка устарела."
-        action={{ title: 'Вернуться', onPress: goBack }}
-      />
-    );
-  }
+  if (isRefusal(error, 'not_found', 'invalid_input', 'forbidden')) return <NotFoundState />;
   return (
     <EmptyState
       icon="cloud"

@@ -1,10 +1,10 @@
 import type { Page } from '@lukoshko/core';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { useWindowDimensions, View, type ViewProps } from 'react-native';
 import type { Paged } from '@/api/types';
 import { GUTTER } from '@/constants/theme';
-import { useBottomClearance } from '@/hooks/navigation';
+import { useBottomClearance, useScrollToTop } from '@/hooks/navigation';
 import { useRefresh } from '@/hooks/refresh';
 import { Button } from './Button';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
@@ -21,6 +21,8 @@ interface Props<Item> {
 
 /** Half the gap between items; each cell and the list's edge carry one half. */
 const HALF_GAP = 6;
+/** FlashList does not stretch ListEmptyComponent, so this share of the window's height centres it. */
+const EMPTY_STATE_HEIGHT_RATIO = 0.8;
 
 /** FlashList throws if a cell reports its size after the list has shrunk past it, so late reports are dropped. */
 function Cell({ onLayout, ...props }: ViewProps): ReactNode {
@@ -48,8 +50,12 @@ export function PagedList<Item extends { id: string }>({
     [data],
   );
   const loadMore = (): void => void (hasNextPage && !isFetching && fetchNextPage());
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
+  const windowHeight = useWindowDimensions().height;
   return (
     <FlashList
+      ref={listRef}
       data={items}
       CellRendererComponent={Cell}
       numColumns={columns}
@@ -57,7 +63,9 @@ export function PagedList<Item extends { id: string }>({
       renderItem={({ item }) => <View className="grow p-1.5">{renderItem(item)}</View>}
       ListHeaderComponent={header ? <View className="gap-4 p-1.5">{header}</View> : null}
       ListEmptyComponent={
-        <View className="p-1.5">{data ? <EmptyState {...empty} /> : <NotYet query={query} skeleton={skeleton} />}</View>
+        <View className="p-1.5" style={{ minHeight: header ? 0 : windowHeight * EMPTY_STATE_HEIGHT_RATIO }}>
+          {data ? <EmptyState {...empty} /> : <NotYet query={query} skeleton={skeleton} />}
+        </View>
       }
       ListFooterComponent={
         hasNextPage ? <Button look="link" title="Показать ещё" busy={isFetchingNextPage} onPress={loadMore} /> : null

@@ -1,15 +1,18 @@
 import { useKeyboardShown } from '@/hooks/keyboard';
-import { createContext, use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { createContext, use, useRef, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, palette } from '@/constants/theme';
-import { useBottomClearance } from '@/hooks/navigation';
+import { useBottomClearance, useScrollToTop } from '@/hooks/navigation';
 import { useOnline } from '@/hooks/queries';
 import { useRefresh } from '@/hooks/refresh';
 import { useSignedIn } from '@/stores/session';
+import { Footer } from './Footer';
 import { GuestState, type GuestPitch } from './GuestState';
 import { Header } from './Header';
 import { Note } from './Note';
+
+export const SIGN_IN_OFFLINE_TEXT = 'Нет сети. Для входа нужен интернет.';
 
 interface Props {
   /** Gives the usual inner header. A tab passes its own `header` instead. */
@@ -44,7 +47,9 @@ export function Screen({
       style={{ flex: 1, paddingTop: top, backgroundColor: palette.white }}
     >
       {title === undefined ? header : <Header title={title} action={shut ? null : action} />}
-      {!online && <Note tone="bonus" glyph="wifi-off" text={offlineText} className="mx-4 mt-2" />}
+      {!online && (
+        <Note tone="bonus" glyph="wifi-off" text={shut ? SIGN_IN_OFFLINE_TEXT : offlineText} className="mx-4 mt-2" />
+      )}
       {shut ? (
         <Body>
           <GuestState {...shut} />
@@ -70,10 +75,13 @@ const InsideBody = createContext(false);
 export function Body({ onRefresh, footer, children }: BodyProps): ReactNode {
   const clearance = useBottomClearance();
   const refreshControl = useRefresh(onRefresh);
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
   if (use(InsideBody)) return children;
   return (
     <InsideBody value>
       <ScrollView
+        ref={scrollRef}
         tabIndex={0}
         style={{ flex: 1 }}
         keyboardShouldPersistTaps="handled"
@@ -87,14 +95,7 @@ export function Body({ onRefresh, footer, children }: BodyProps): ReactNode {
       >
         {children}
       </ScrollView>
-      {footer ? (
-        <View
-          className="gap-2 border-t border-neutral-tint px-4 pt-3"
-          style={{ paddingBottom: Math.max(clearance, GUTTER) }}
-        >
-          {footer}
-        </View>
-      ) : null}
+      {footer ? <Footer bottomInset={clearance}>{footer}</Footer> : null}
     </InsideBody>
   );
 }

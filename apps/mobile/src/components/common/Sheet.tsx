@@ -6,10 +6,12 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useFocusEffect } from 'expo-router';
-import { createContext, useCallback, useEffect, useRef, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
+import { createContext, useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '@/constants/theme';
+import { useAndroidBackButton } from '@/hooks/back-button';
+import { Footer } from './Footer';
 import { RoundButton } from './RoundButton';
 import { Txt } from './Txt';
 
@@ -43,15 +45,18 @@ interface Props {
   open: boolean;
   title: string;
   onClose(): void;
+  /** Stays visible while the content scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A bottom sheet as tall as its content. That content is drawn outside the screen, so it can't use navigation hooks. */
-export function Sheet({ open, title, onClose, children }: Props): ReactNode {
+export function Sheet({ open, title, onClose, footer, children }: Props): ReactNode {
   const sheet = useRef<BottomSheetModal>(null);
   const shown = useRef(false);
   const { top, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const [footerHeight, setFooterHeight] = useState(0);
 
   useEffect(() => {
     if (open === shown.current) return;
@@ -61,14 +66,7 @@ export function Sheet({ open, title, onClose, children }: Props): ReactNode {
     else sheet.current?.dismiss();
   }, [open]);
 
-  useEffect(() => {
-    if (!open || Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => back.remove();
-  }, [open, onClose]);
+  useAndroidBackButton(open, onClose);
 
   // A notice or a link may open another screen beneath the sheet.
   useFocusEffect(useCallback(() => () => void (shown.current && sheet.current?.dismiss()), []));
@@ -94,23 +92,29 @@ export function Sheet({ open, title, onClose, children }: Props): ReactNode {
         onClose();
       }}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          className="gap-3 px-4"
-          style={{ paddingBottom: bottom + GUTTER }}
-        >
-          <View className="flex-row items-center gap-2">
-            <Txt kind="title" role="heading" className="flex-1">
-              {title}
-            </Txt>
-            <RoundButton glyph="close" label="Закрыть" onPress={onClose} />
+      <View role="dialog" aria-modal aria-label={title} className="flex-1">
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View className="gap-3 px-4" style={{ paddingBottom: (footer ? footerHeight : bottom) + GUTTER }}>
+            <View className="flex-row items-center gap-2">
+              <Txt kind="title" role="heading" className="flex-1">
+                {title}
+              </Txt>
+              <RoundButton glyph="close" label="Закрыть" onPress={onClose} />
+            </View>
+            <InsideSheet value>{children}</InsideSheet>
           </View>
-          <InsideSheet value>{children}</InsideSheet>
-        </View>
-      </BottomSheetScrollView>
+        </BottomSheetScrollView>
+        {/* Not `footerComponent`: it remounts whenever its content changes, which cancels a press in progress. */}
+        {footer ? (
+          <Footer
+            bottomInset={bottom}
+            className="absolute inset-x-0 bottom-0"
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          >
+            {footer}
+          </Footer>
+        ) : null}
+      </View>
     </BottomSheetModal>
   );
 }

@@ -34,3 +34,38 @@ export function RowsSkeleton(): ReactNode {
     </Skeleton>
   );
 }
+
+export function TextSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <Bone className="mb-2 h-7 w-3/4" />
+      <Bone className="h-4" />
+      <Bone className="h-4" />
+      <Bone className="h-4" />
+      <Bone className="h-4 w-1/2" />
+    </Skeleton>
+  );
+}
+
+export function FormSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      {[0, 1, 2].map((index) => (
+        <View key={index} className="gap-2 pb-3">
+          <Bone className="h-4 w-1/3" />
+          <Bone className="h-12" />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
+/** For a screen that starts with one large panel, such as the card or an order's timeline. */
+export function PanelSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <Bone className="h-72" />
+      <Bone className="h-16" />
+    </Skeleton>
+  );
+}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { palette } from '@/constants/theme';
 import { useSuggestions } from '@/hooks/catalogue';
 import { useSession } from '@/stores/session';
-import { EmptyState, Glyph, Picture, Row, Section, Tap, Txt, type GlyphName } from '../common';
+import { Glyph, Picture, Row, Section, Tap, Txt, type GlyphName } from '../common';
 
 function Phrase({ glyph, text, onPress }: { glyph: GlyphName; text: string; onPress(): void }): ReactNode {
   return (
@@ -18,8 +18,7 @@ function Phrase({ glyph, text, onPress }: { glyph: GlyphName; text: string; onPr
 
 export function RecentSearches({ onSearch }: { onSearch(text: string): void }): ReactNode {
   const recent = useSession((session) => session.recentSearches);
-  if (recent.length === 0)
-    return <EmptyState icon="search" title="Найдётся всё для детей" text="Напишите название, бренд или артикул." />;
+  if (recent.length === 0) return <Txt kind="caption">Напишите название, бренд или артикул.</Txt>;
   return (
     <Section title="Вы искали" link="Стереть" onLink={() => useSession.setState({ recentSearches: [] })}>
       <View>

@@ -20,6 +20,13 @@ export function TabBar({
   insets,
   badges,
 }: BottomTabBarProps & { badges: Record<string, number> }): ReactNode {
+  function selectTab(routeName: string): void {
+    // useScrollToTop listens for this event, and scrolls the tab if it is already focused.
+    const target = state.routes.find(({ name }) => name === routeName)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(routeName);
+  }
+
   return (
     <View className="absolute inset-x-0 bottom-0 overflow-hidden rounded-t-3xl border border-b-0 border-line">
       <BlurView intensity={40} tint="light" style={StyleSheet.absoluteFill} />
@@ -38,7 +45,7 @@ export function TabBar({
               aria-selected={current}
               aria-label={count > 0 ? `${title}: ${count}` : title}
               className="flex-1 items-center justify-center gap-0.5"
-              onPress={() => navigation.navigate(route)}
+              onPress={() => selectTab(route)}
             >
               <View>
                 <View className={current ? '' : 'opacity-60'}>

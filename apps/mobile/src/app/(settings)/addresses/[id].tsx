@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { AddressEditor } from '@/components/addresses/AddressEditor';
-import { Loaded, Screen } from '@/components/common';
+import { FormSkeleton, Loaded, NotFoundState, Screen } from '@/components/common';
 import { useAddresses } from '@/hooks/addresses';
 
 export default function AddressPage(): ReactNode {
@@ -11,8 +11,11 @@ export default function AddressPage(): ReactNode {
       title={id === 'new' ? 'Новый адрес' : 'Адрес'}
       guest={{ icon: 'pin', text: 'Адрес сохранится в вашем профиле.' }}
     >
-      <Loaded query={useAddresses()}>
-        {(all) => <AddressEditor address={all.find((address) => address.id === id)} />}
+      <Loaded query={useAddresses()} skeleton={<FormSkeleton />}>
+        {(addresses) => {
+          const address = addresses.find((candidate) => candidate.id === id);
+          return address || id === 'new' ? <AddressEditor address={address} /> : <NotFoundState />;
+        }}
       </Loaded>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Body, Loaded, Screen, Txt } from '@/components/common';
+import { Body, Loaded, Screen, TextSkeleton, Txt } from '@/components/common';
 import { Paragraphs } from '@/components/content/Paragraphs';
 import { SupportPrompt } from '@/components/content/SupportPrompt';
 import { useFaq } from '@/hooks/content';
@@ -11,7 +11,7 @@ export default function AnswerPage(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <Screen title="Вопросы и ответы">
-      <Loaded query={useFaq()}>
+      <Loaded query={useFaq()} skeleton={<TextSkeleton />}>
         {(entries) => {
           const { question, answer } = entries.find((entry) => entry.id === id) ?? REMOVED;
           return (

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Body, EmptyState, Loaded, Screen } from '@/components/common';
+import { Body, EmptyState, Loaded, Screen, TextSkeleton } from '@/components/common';
 import { Paragraphs } from '@/components/content/Paragraphs';
 import { useLegalText } from '@/hooks/content';
 import { goBack } from '@/hooks/navigation';
@@ -12,7 +12,7 @@ export default function LegalText(): ReactNode {
   return (
     <Screen title={TITLES[slug]}>
       <Body>
-        <Loaded query={useLegalText(slug)}>
+        <Loaded query={useLegalText(slug)} skeleton={<TextSkeleton />}>
           {({ body }) =>
             body ? (
               <Paragraphs text={body} />

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Body, Loaded, Picture, Screen, Txt } from '@/components/common';
+import { Body, Loaded, Picture, Screen, TextSkeleton, Txt } from '@/components/common';
 import { Paragraphs } from '@/components/content/Paragraphs';
 import { useNewsItem } from '@/hooks/content';
 import { formatDay } from '@/utils/dates';
@@ -9,7 +9,7 @@ export default function NewsPage(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <Screen title="Новости">
-      <Loaded query={useNewsItem(id)}>
+      <Loaded query={useNewsItem(id)} skeleton={<TextSkeleton />}>
         {({ image, title, publishedAt, body }) => (
           <Body>
             {image ? (

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Body, Loaded, Note, Row, RowGroup, Screen } from '@/components/common';
+import { Body, Loaded, Note, PanelSkeleton, Row, RowGroup, Screen } from '@/components/common';
 import { describeDestination } from '@/components/orders/destination';
 import { OrderActions } from '@/components/orders/OrderActions';
 import { OrderItems } from '@/components/orders/OrderItems';
@@ -18,7 +18,7 @@ export default function OrderPage(): ReactNode {
       title={query.data ? `Заказ № ${query.data.number}` : 'Заказ'}
       guest={{ icon: 'parcel', text: 'Заказ видит только тот, кто его сделал.' }}
     >
-      <Loaded query={query}>
+      <Loaded query={query} skeleton={<PanelSkeleton />}>
         {(order) => (
           <Body onRefresh={query.refetch}>
             <Timeline order={order} />

@@ -1,5 +1,5 @@
 import { tourDemo } from '../tour/demo';
-import { openSheet, phoneFaults, settled } from '../tour/inspect';
+import { pressIfVisible, phoneFaults, settled } from '../tour/inspect';
 import { expect, test } from './support/fixtures';
 import { expectAccessible } from './support/office-forms';
 
@@ -12,7 +12,7 @@ test('no screen of the app has a serious axe finding, a small target or raw text
     for (const { name, path, press } of screens.filter((screen) => screen.who === who)) {
       await page.goto(path);
       await settled(page);
-      if (press) await openSheet(page, press);
+      if (press) await pressIfVisible(page, press);
       expect.soft(await phoneFaults(page), name).toEqual([]);
       await expect.soft(expectAccessible(page), name).resolves.toBeUndefined();
     }

@@ -11,11 +11,11 @@ export async function settled(page) {
   }
 }
 
-/** Presses a button, if this state of the screen has it, and lets its sheet rise. */
-export async function openSheet(page, name) {
-  const opener = page.getByRole('button', { name });
-  if (!(await opener.isVisible())) return;
-  await opener.click();
+/** Presses the button or tab with this accessible `name` and waits for the sheet animation. Loading states may lack it. */
+export async function pressIfVisible(page, name) {
+  const control = page.getByRole('button', { name }).or(page.getByRole('tab', { name }));
+  if (!(await control.isVisible())) return;
+  await control.click();
   await page.waitForTimeout(1000);
 }
 

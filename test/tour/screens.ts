@@ -1,4 +1,4 @@
-/** Every screen of the app as [name, address, who opens it, a button that opens a sheet], given the ids of some records. */
+/** Every screen of the app as [name, address, who opens it, a button or tab to press], given the ids of some records. */
 export function appScreens(ids) {
   return [
     ['welcome', '/welcome', 'guest'],
@@ -11,6 +11,7 @@ export function appScreens(ids) {
     ['category', `/products?categoryId=${ids.category}`],
     ['search', '/search'],
     ['search-results', `/search?q=${encodeURIComponent('каляска')}`],
+    ['search-no-results', `/search?q=${encodeURIComponent('синхрофазотрон')}`],
     ['product', `/product/${ids.product}`],
     ['reviews', `/reviews/${ids.reviewed}`],
     ['stores', `/stores?productId=${ids.product}&variantId=${ids.variant}`],
@@ -54,6 +55,14 @@ export function appScreens(ids) {
     ['filters', '/products', 'mother', /^Фильтры/],
     ['destination', '/cart', 'mother', /^Доставка/],
     ['spend-code', '/card', 'mother', /^Потратить/],
+    ['sort', '/products', 'mother', 'Популярные'],
+    ['promo-code', '/cart', 'mother', /^Промокод/],
+    ['store-details', '/stores', 'mother', /^Лукошко на Баумана/],
+    ['doctor-rooms', '/chats', 'mother', /^Врачи/],
+    ['community-rooms', '/chats', 'mother', /^Сообщество/],
+    ['attach-photo', '/support', 'mother', 'Приложить фото'],
+    ['sign-out', '/settings', 'mother', 'Выйти из аккаунта'],
+    ['sign-in-prompt', `/product/${ids.product}`, 'guest', /^Купить сейчас/],
     ['unknown-link', '/no-such-screen'],
   ].map(([name, path, who = 'mother', press]) => ({ name, path, who, press }));
 }

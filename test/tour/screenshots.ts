@@ -6,7 +6,7 @@ import { openApp, openOffice } from '../browser/support/pages';
 import { addShopper } from '../support/people';
 import { openShop } from '../support/shop';
 import { tourDemo } from './demo';
-import { openSheet, settled } from './inspect';
+import { pressIfVisible, settled } from './inspect';
 
 const SMALL = { width: 320, height: 640 };
 const DATA = /\/api\/(?!media|uploads)/;
@@ -17,6 +17,7 @@ const LARGE_TEXT = Object.entries({ xs: 12, sm: 14, base: 16, lg: 18, xl: 20, '2
     ([name, size]) =>
       `.text-${name}:not([role=tablist] *, [aria-hidden] *) { font-size: ${size * 1.4}px; line-height: 1.3 }`,
   )
+  .concat(`input, textarea { font-size: ${16 * 1.4}px !important }`)
   .join('\n');
 
 function lengthened(key, value) {
@@ -48,6 +49,8 @@ const LOOKS = {
   },
   offline: {
     async after(page, network) {
+      // The app writes its query cache to storage at most once per second.
+      await page.waitForTimeout(1200);
       network.cut();
       await page.reload();
     },
@@ -81,7 +84,7 @@ async function shootApp(look, { people, screens }) {
       await page.goto(path);
       await wait(page);
       if (after) await after(page, network).then(() => wait(page));
-      if (press) await openSheet(page, press);
+      if (press) await pressIfVisible(page, press);
       await page.screenshot({ path: `screenshots/${look}/${name}.png` });
       network.restore();
     }

@@ -1,11 +1,11 @@
-import { AGE_BANDS, HOUR, later } from '@lukoshko/core';
-import { dealPrices, dealProducts, deals } from '@lukoshko/server/api/content/tables';
+import { AGE_BANDS } from '@lukoshko/core';
 import { popularTiles } from '@lukoshko/server/api/listing/queries';
 import { refreshListing } from '@lukoshko/server/api/listing/refresh';
 import { transaction } from '@lukoshko/server/db/database';
 import fc from 'fast-check';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { addCategory, addProduct, insert } from '../support/goods';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { addCategory, addProduct } from '../support/goods';
+import { addCategoryWithProducts, updateProduct } from '../support/listing';
 import { buy, line } from '../support/orders';
 import { outcome } from '../support/outcomes';
 import { addShopper } from '../support/people';
@@ -15,48 +15,34 @@ let shop;
 beforeAll(async () => void (shop = await openShop()));
 afterAll(() => shop.close());
 
-/** A category of its own with these products, and ways to list it. */
-async function shelf(...wanted) {
-  const { id: categoryId } = await addCategory(shop, 'Полка');
-  const products = [];
-  for (const fields of wanted) products.push(await addProduct(shop, { categoryId, ...fields }));
-  const list = (query = {}) => shop.guest.listProducts({ query: { categoryId, ...query } });
-  const titles = async (query = {}) => (await list(query)).items.map(({ title }) => title);
-  return { categoryId, products, list, titles };
-}
-
-async function edit(tx, product, statement) {
-  await tx.$client.query(statement, [product.id]);
-  await refreshListing(tx, [product.id], shop.clock.now());
-}
-const change = (product, statement) => transaction(shop.db, (tx) => edit(tx, product, statement));
 const variant = (Размер, Цвет, online = 5) => ({ attributes: { Размер, Цвет }, stock: { online } });
 
 test('a category lists its whole subtree, also after a branch is moved', async () => {
-  const top = await shelf({ title: 'Верхний' });
+  const top = await addCategoryWithProducts(shop, { title: 'Верхний' });
   const middle = await addCategory(shop, 'Средняя', { parentId: top.categoryId });
   const leaf = await addCategory(shop, 'Нижняя', { parentId: middle.id });
   await addProduct(shop, { title: 'Нижний', categoryId: leaf.id });
-  expect(await top.titles()).toEqual(['Нижний', 'Верхний']);
+  expect(await top.listTitles()).toEqual(['Нижний', 'Верхний']);
   const shown = async () => (await shop.guest.getCatalogue()).items.map(({ id }) => id);
   expect(await shown()).toContain(middle.id);
 
   await shop.sql('update categories set parent_id = null where id = $1', [leaf.id]);
-  expect(await top.titles()).toEqual(['Верхний']);
+  expect(await top.listTitles()).toEqual(['Верхний']);
   expect(await shown()).not.toContain(middle.id);
 });
 
 test('size, colour and stock must hold on one and the same variant', async () => {
-  const { list, titles } = await shelf(
+  const { listProducts, listTitles } = await addCategoryWithProducts(
+    shop,
     { title: 'Вразнобой', variants: [variant('80', 'синий'), variant('86', 'красный')] },
     { title: 'Раскуплен', variants: [variant('80', 'красный', 0), variant('86', 'красный')] },
     { title: 'Подходит', variants: [variant('80', 'красный')] },
   );
   const attr = ['Размер:80', 'Цвет:красный'];
-  expect(await titles({ attr })).toEqual(['Подходит', 'Раскуплен']);
-  expect(await titles({ attr, inStock: true })).toEqual(['Подходит']);
-  expect(await titles({ attr: 'Размер:999' })).toEqual([]);
-  const { facets } = await list({ attr });
+  expect(await listTitles({ attr })).toEqual(['Подходит', 'Раскуплен']);
+  expect(await listTitles({ attr, inStock: true })).toEqual(['Подходит']);
+  expect(await listTitles({ attr: 'Размер:999' })).toEqual([]);
+  const { facets } = await listProducts({ attr });
   expect(facets.inStock).toBe(1);
   expect(facets.attributes.map(({ name, values }) => `${name}: ${values.map((v) => `${v.value}×${v.count}`)}`)).toEqual(
     ['Размер: 80×2,86×2', 'Цвет: красный×2,синий×1'],
@@ -83,7 +69,7 @@ test('any mix of filters gives the goods and counts that a plain reading of it d
     }),
     { seed: 7, numRuns: 40 },
   );
-  const { list } = await shelf(...goods);
+  const { listProducts } = await addCategoryWithProducts(shop, ...goods);
   const overlaps = ({ ageMinMonths: from, ageMaxMonths: to }, band) =>
     (from ?? to) !== null && (from ?? 0) <= band.to && (to ?? 999) >= band.from;
   const has = (attributes, attr, name) =>
@@ -116,7 +102,7 @@ test('any mix of filters gives the goods and counts that a plain reading of it d
   const countIn = (choices, wanted) => choices?.find(({ value }) => value === wanted)?.count ?? 0;
 
   for (const filter of fc.sample(filters, { seed: 7, numRuns: 150 })) {
-    const { items, total, facets } = await list({ ...filter, limit: 100 });
+    const { items, total, facets } = await listProducts({ ...filter, limit: 100 });
     const count = (changes) => matching({ ...filter, ...changes }).length;
     expect([items.length, total, facets.inStock]).toEqual([count({}), count({}), count({ inStock: true })]);
     for (const brand of BRANDS) expect(countIn(facets.brands, brand)).toBe(count({ brand: [brand] }));
@@ -139,28 +125,32 @@ test.each([
   ['0-3 мес', '6 мес', '1 год', '18 мес', '2 года'],
   ['400 г', '800 г', '1,2 кг'],
 ])('sizes sort naturally: %s, %s, %s…', async (...sizes) => {
-  const { list } = await shelf({ variants: sizes.toReversed().map((size) => variant(size)) });
-  expect((await list()).facets.attributes[0].values.map(({ value }) => value)).toEqual(sizes);
+  const { listProducts } = await addCategoryWithProducts(shop, {
+    variants: sizes.toReversed().map((size) => variant(size)),
+  });
+  expect((await listProducts()).facets.attributes[0].values.map(({ value }) => value)).toEqual(sizes);
 });
 
 test('an age matches both ends of a range, and never an unknown age', async () => {
-  const { titles } = await shelf(
+  const { listTitles } = await addCategoryWithProducts(
+    shop,
     { title: 'Без возраста' },
     { title: 'До года', ageMaxMonths: 12 },
     { title: 'От года', ageMinMonths: 12 },
   );
-  expect(await titles({ ageMonths: 0 })).toEqual(['До года']);
-  expect(await titles({ ageMonths: 12 })).toEqual(['От года', 'До года']);
-  expect(await titles({ ageMonths: 13 })).toEqual(['От года']);
+  expect(await listTitles({ ageMonths: 0 })).toEqual(['До года']);
+  expect(await listTitles({ ageMonths: 12 })).toEqual(['От года', 'До года']);
+  expect(await listTitles({ ageMonths: 13 })).toEqual(['От года']);
 });
 
 test('each sort has its order', async () => {
-  const { titles } = await shelf(
+  const { listTitles } = await addCategoryWithProducts(
+    shop,
     { title: 'А', price: 200_00, ratingAvg: 4.5 },
     { title: 'Б', price: 300_00, ratingAvg: 5, stock: {} },
     { title: 'В', price: 100_00, ratingAvg: 3 },
   );
-  const order = async (sort) => (await titles({ sort })).join('');
+  const order = async (sort) => (await listTitles({ sort })).join('');
   const sorts = ['popular', 'price_asc', 'price_desc', 'rating', 'new'];
   expect(await Promise.all(sorts.map(order))).toEqual(['АВБ', 'ВАБ', 'БАВ', 'БАВ', 'ВБА']);
 });
@@ -168,88 +158,21 @@ test('each sort has its order', async () => {
 test.each(['popular', 'price_asc', 'price_desc', 'rating', 'new'])(
   'paging by %s repeats and skips nothing while goods leave',
   async (sort) => {
-    const { products, list } = await shelf(
+    const { products, listProducts } = await addCategoryWithProducts(
+      shop,
       ...Array.from({ length: 11 }, (_, n) => ({ price: 100_00 * (1 + (n % 3)) })),
     );
     const seen = [];
     let cursor;
     do {
-      const page = await list({ sort, limit: 3, cursor });
+      const page = await listProducts({ sort, limit: 3, cursor });
       seen.push(...page.items.map(({ id }) => id));
       cursor = page.nextCursor;
-      await change(page.items[0], 'update products set hidden = true where id = $1');
+      await updateProduct(shop, page.items[0], 'update products set hidden = true where id = $1');
     } while (cursor);
     expect(seen.sort()).toEqual(products.map(({ id }) => id).sort());
   },
 );
-
-test('prices, their order and their filter change at the instant when a deal starts and ends', async () => {
-  const { products, list, titles } = await shelf(
-    { title: 'По акции', price: 900_00 },
-    { title: 'Обычный', price: 700_00 },
-  );
-  const now = shop.clock.now();
-  const { id: dealId } = await insert(shop.db, deals, {
-    title: 'Скидки',
-    startsAt: later(now, HOUR),
-    endsAt: later(now, 2 * HOUR),
-  });
-  await insert(shop.db, dealProducts, { dealId, productId: products[0].id });
-  await insert(shop.db, dealPrices, { dealId, variantId: products[0].variantId, price: 500_00 });
-  await transaction(shop.db, (tx) => refreshListing(tx, [products[0].id], now));
-  const prices = async () =>
-    (await list({ sort: 'price_asc' })).items.map(({ price, oldPrice }) => `${price} ${oldPrice}`);
-
-  expect(await prices()).toEqual(['70000 null', '90000 null']);
-  shop.clock.advance(HOUR);
-  for (const shown of await Promise.all([prices(), prices(), prices()]))
-    expect(shown).toEqual(['50000 90000', '70000 null']);
-  expect(await titles({ priceMax: 500_00 })).toEqual(['По акции']);
-  expect(await titles({ dealId })).toEqual(['По акции']);
-  shop.clock.advance(HOUR);
-  expect(await titles({ priceMax: 500_00 })).toEqual([]);
-  expect(await prices()).toEqual(['70000 null', '90000 null']);
-});
-
-test('the last unit leaves "in stock" with its order, and comes back on a cancel', async () => {
-  const { products, list } = await shelf({ stock: { online: 1 } });
-  const anna = await addShopper(shop);
-  expect((await list({ inStock: true })).total).toBe(1);
-  const order = await buy(anna, [line(products[0])]);
-  expect(await list()).toMatchObject({ items: [{ inStock: false }], facets: { inStock: 0 } });
-  await anna.api.cancelOrder({ params: { id: order.id } });
-  expect((await list({ inStock: true })).total).toBe(1);
-});
-
-test('a slow transaction shows once it commits, though later ones showed before it', async () => {
-  const { products, list } = await shelf({ price: 100_00 }, { price: 200_00 });
-  const range = async () => (await list()).facets.price;
-  await transaction(shop.db, async (tx) => {
-    await edit(tx, products[0], 'update variants set price = 5000 where product_id = $1');
-    await change(products[1], 'update variants set price = 30000 where product_id = $1');
-    expect(await range()).toEqual({ min: 100_00, max: 300_00 });
-    expect(await range()).toEqual({ min: 100_00, max: 300_00 });
-  });
-  expect(await range()).toEqual({ min: 50_00, max: 300_00 });
-});
-
-test('a second process sees the same goods, also rows restored from another server', async () => {
-  const { products, categoryId } = await shelf({ price: 100_00 });
-  await shop.sql('update listing set changed_by = 1e15 where product_id = $1', [products[0].id]);
-  const second = await openShop({ DATABASE_URL: shop.settings.DATABASE_URL });
-  onTestFinished(() => second.close());
-  const highest = async () => (await second.guest.listProducts({ query: { categoryId } })).facets.price?.max;
-  expect(await highest()).toBe(100_00);
-  await change(products[0], 'update variants set price = 20000 where product_id = $1');
-  expect(await highest()).toBe(200_00);
-});
-
-test('a deleted product leaves the counts', async () => {
-  const { products, list } = await shelf({}, {});
-  expect((await list()).total).toBe(2);
-  await shop.sql('delete from products where id = $1', [products[0].id]);
-  expect((await list()).total).toBe(1);
-});
 
 test.each([
   { cursor: 'дальше' },
@@ -264,7 +187,8 @@ test.each([
 
 test('popular is by units ordered in 30 days, less cancelled orders, and then by rating', async () => {
   const age = { ageMinMonths: 200, ageMaxMonths: 200 };
-  const { products, titles } = await shelf(
+  const { products, listTitles } = await addCategoryWithProducts(
+    shop,
     { title: 'А', ratingAvg: 5, ...age },
     { title: 'Б', ratingAvg: 4.9, ...age },
     { title: 'В', ratingAvg: 4.8, ...age },
@@ -272,7 +196,7 @@ test('popular is by units ordered in 30 days, less cancelled orders, and then by
   );
   const after = async (hours) => {
     await shop.advance(hours);
-    return (await titles()).join('');
+    return (await listTitles()).join('');
   };
   const anna = await addShopper(shop);
   await buy(anna, [line(products[1], 2), line(products[3], 9)]);

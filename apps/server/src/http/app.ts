@@ -5,7 +5,7 @@ import swagger from '@fastify/swagger';
 import { Refusal } from '@lukoshko/core';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import type { ZodType } from 'zod';
+import { compile, type ZodType } from 'zod';
 import type { Shop } from '../shop';
 import type { Domain } from './domain';
 import { serveMetrics } from './metrics';
@@ -35,11 +35,10 @@ export async function buildHttp(shop: Shop, domains: Domain[]): Promise<FastifyI
     return error ? { error } : { value: data };
   });
   // Parsing an answer drops every field that the contract doesn't name.
-  http.setSerializerCompiler<ZodType>(
-    ({ schema }) =>
-      (answer) =>
-        JSON.stringify(schema.parse(answer)),
-  );
+  http.setSerializerCompiler<ZodType>(({ schema }) => {
+    const compiledSchema = compile(schema);
+    return (response) => JSON.stringify(compiledSchema.parse(response));
+  });
   // Many HTTP clients label even an empty body as JSON.
   const parseJson = http.getDefaultJsonParser('error', 'error');
   http.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>

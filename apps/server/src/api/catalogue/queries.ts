@@ -1,9 +1,8 @@
-import type { Category, Product, Variant } from '@lukoshko/core';
+import type { Category, Variant } from '@lukoshko/core';
 import { sql } from 'drizzle-orm';
 import { anyId } from '../../db/any-id';
 import { rows, type Db } from '../../db/database';
-import { found } from '../../db/errors';
-import { isOnSale, offerOf, offersOf, priced, type RawOffer } from './offers';
+import { isOnSale, offerOf, priced, type RawOffer } from './offers';
 
 /** Costs one index probe for each category, however many goods there are. */
 export function categoriesOnSale(db: Db): Promise<Category[]> {
@@ -17,18 +16,6 @@ export function categoriesOnSale(db: Db): Promise<Category[]> {
         )
         select id, parent_id as "parentId", title, sort, icon from stocked order by sort, title`,
   );
-}
-
-export async function productOnSale(db: Db, id: string, now: Date): Promise<Product> {
-  const matches = await rows<Omit<Product, 'variants'> & { offers: RawOffer[] }>(
-    db,
-    sql`select p.id, p.category_id as "categoryId", p.title, p.brand, p.description, p.photos,
-               p.age_min_months as "ageMinMonths", p.age_max_months as "ageMaxMonths",
-               p.rating_avg as "ratingAvg", p.rating_count as "ratingCount", ${offersOf(now)} as offers
-        from products p where p.id = ${id}`,
-  );
-  const product = found(matches.filter(({ offers }) => offers.length > 0));
-  return { ...product, variants: product.offers.map(priced) };
 }
 
 export interface Offer extends Variant {

@@ -1,20 +1,21 @@
 import { catalogueRoutes, Refusal, SIZE_ATTRIBUTE, type Variant } from '@lukoshko/core';
 import { serve, type Domain } from '../../http/domain';
 import { compareNaturally } from '../listing/natural-order';
-import { categoriesOnSale, productOnSale } from './queries';
+import { loadProduct } from './product-loader';
+import { categoriesOnSale } from './queries';
 
 const sizeOf = (variant: Variant): string => variant.attributes[SIZE_ATTRIBUTE] ?? '';
 
 export const catalogueDomain: Domain = {
   endpoints: serve(catalogueRoutes, {
     getCatalogue: async ({ db }) => ({ items: await categoriesOnSale(db), nextCursor: null }),
-    async getProduct({ db, clock }, { params }) {
-      const product = await productOnSale(db, params.id, clock.now());
+    async getProduct(shop, { params }) {
+      const product = await loadProduct(shop, params.id);
       product.variants.sort((a, b) => compareNaturally(sizeOf(a), sizeOf(b)));
       return product;
     },
-    async getStock({ db, clock }, { query }) {
-      const { variants } = await productOnSale(db, query.productId, clock.now());
+    async getStock(shop, { query }) {
+      const { variants } = await loadProduct(shop, query.productId);
       return {
         items: variants.flatMap(({ id, stock }) => stock.map((level) => ({ ...level, variantId: id }))),
         nextCursor: null,

@@ -6,9 +6,9 @@ import type { Shop } from '../../shop';
 import { findGoods, type Matches } from '../search/find';
 import { recordMiss } from '../search/misses';
 import type { Good } from './goods';
-import { LargeResults } from './large-results';
 import { currentMirror, type Mirror } from './mirror';
 import { pickPage } from './order';
+import { isExpensiveResult, ResultCache } from './result-cache';
 import { Sieve } from './sieve';
 
 /** The goods that the list is about, before the filters that have facets. */
@@ -41,7 +41,7 @@ async function scopeOf(shop: Shop, mirror: Mirror, query: ProductQuery): Promise
 type Sifted = Matches & { facets: Facets; examined: number; firstPages: Record<string, Page<Tile>> };
 
 /** Each page and sort of a large list needs the same filtering. It is kept until anything in the catalogue changes. */
-const largeLists = new LargeResults<Sifted>(32, ({ examined }) => examined);
+const largeLists = new ResultCache<Sifted>({ max: 32 }, isExpensiveResult);
 
 export async function listProducts(shop: Shop, query: ProductQuery): Promise<ProductList> {
   const { sort, limit, cursor, ...filters } = query;
@@ -60,7 +60,7 @@ export async function listProducts(shop: Shop, query: ProductQuery): Promise<Pro
   }
 
   // The mirror doesn't follow which goods are in a deal.
-  const sifted = await (query.dealId ? sift() : largeLists.get(mirror.edition, filters, sift));
+  const sifted = await (query.dealId ? sift() : largeLists.getOrCompute(mirror.edition, filters, sift));
   const { found, facets, searchedInstead = null } = sifted;
   const pick = (): Page<Tile> => pickPage(mirror.goods, sifted, { sort, limit, cursor });
   const page = cursor ? pick() : (sifted.firstPages[`${sort} ${limit}`] ??= pick());

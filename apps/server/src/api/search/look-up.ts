@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { array, rows, type Db } from '../../db/database';
 import { found } from '../../db/errors';
 import type { Good, Goods } from '../listing/goods';
-import { LargeResults } from '../listing/large-results';
+import { ResultCache } from '../listing/result-cache';
 import { rootsOf } from './roots';
 
 interface Hits {
@@ -11,9 +11,13 @@ interface Hits {
   skus: Set<Good>;
 }
 
-// A word such as «детский» makes the database read most of its table, so the latest such answers are kept. They hold
-// no price or stock, and they go with their vocabulary, which is replaced whenever any product's words change.
-const broadHits = new LargeResults<Hits>(32, (hits) => hits.found.length);
+// Entries hold no price or stock, and expire with the vocabulary, which is replaced when any product's text changes.
+// `maxSize` counts product indexes over all entries.
+const hitCache = new ResultCache<Hits>({
+  max: 5000,
+  maxSize: 1_000_000,
+  sizeCalculation: (hits) => Math.max(hits.found.length, 1),
+});
 
 async function askDatabase(db: Db, goods: Goods, readings: string[][], sku?: string): Promise<Hits> {
   const words = [...new Set(readings.flat())];
@@ -46,5 +50,5 @@ async function askDatabase(db: Db, goods: Goods, readings: string[][], sku?: str
 
 /** The goods on sale that have every word of some reading, in any form, or that have this SKU. */
 export function lookUp(db: Db, goods: Goods, readings: string[][], sku?: string): Promise<Hits> {
-  return broadHits.get(goods.vocabulary(), [readings, sku], () => askDatabase(db, goods, readings, sku));
+  return hitCache.getOrCompute(goods.vocabulary(), [readings, sku], () => askDatabase(db, goods, readings, sku));
 }

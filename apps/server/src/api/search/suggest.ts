@@ -1,9 +1,9 @@
 import type { Suggestions } from '@lukoshko/core';
 import type { Shop } from '../../shop';
 import type { Good } from '../listing/goods';
-import { LargeResults } from '../listing/large-results';
 import { currentMirror, type Mirror } from '../listing/mirror';
 import { pickPage, pointsOf, WHOLLY_IN_TITLE } from '../listing/order';
+import { isExpensiveResult, ResultCache } from '../listing/result-cache';
 import { findGoods, type Matches } from './find';
 import { titleScorer } from './relevance';
 import { inOtherLayout } from './scripts';
@@ -91,10 +91,10 @@ async function suggestFrom(shop: Shop, mirror: Mirror, text: string): Promise<Su
 }
 
 /** Everyone types the same few first letters, and those match the most goods. */
-const broadSuggestions = new LargeResults<Suggested>(1000, ({ examined }) => examined);
+const broadSuggestions = new ResultCache<Suggested>({ max: 1000 }, isExpensiveResult);
 
 export async function suggest(shop: Shop, text: string): Promise<Suggestions> {
   if (text.length < 2) return { phrases: [], categories: [], products: [] };
   const mirror = await currentMirror(shop);
-  return broadSuggestions.get(mirror.edition, text, () => suggestFrom(shop, mirror, text));
+  return broadSuggestions.getOrCompute(mirror.edition, text, () => suggestFrom(shop, mirror, text));
 }

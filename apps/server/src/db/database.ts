@@ -27,6 +27,8 @@ export async function openDatabase(
     // A connection carries its prepared statements, so it is worth keeping.
     idleTimeoutMillis: 300_000,
     keepAlive: true,
+    // Lets a transaction send a statement before the previous one has returned; see awaitPipelined.
+    pipeline: true,
     // Compiling takes longer than any of our queries.
     options: '-c jit=off',
   });
@@ -74,6 +76,19 @@ export async function transaction<Result>(db: Database, act: (tx: Tx) => Promise
       client.release(broken);
     }
   }
+}
+
+/**
+ * Awaits operations that were started together on one transaction, so that their statements share a round trip.
+ * PostgreSQL runs statements in the order sent. Unlike Promise.all, this rejects only after every operation has settled,
+ * so none can send a statement after the rollback.
+ */
+export async function awaitPipelined<Operations extends unknown[] | []>(
+  operations: Operations,
+): Promise<{ [Index in keyof Operations]: Awaited<Operations[Index]> }> {
+  const failure = (await Promise.allSettled<unknown>(operations)).find((result) => result.status === 'rejected');
+  if (failure) throw failure.reason;
+  return Promise.all(operations);
 }
 
 const dialect = new PgDialect({ casing });

@@ -1,7 +1,7 @@
 import { formatBonuses, quoteSchema, Refusal, splitOverUnits, type OrderRequest, type Quote } from '@lukoshko/core';
 import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import { rows, transaction, type Tx } from '../../db/database';
+import { awaitPipelined, rows, transaction, type Tx } from '../../db/database';
 import { found } from '../../db/errors';
 import { keyedHash, tokenHash } from '../../runtime/secrets';
 import type { Shop } from '../../shop';
@@ -10,12 +10,12 @@ import { removeOrdered } from '../cart/service';
 import { moveStock, refuseShortages } from '../catalogue/stock';
 import { lockGiftCard, moveGiftMoney } from '../gift-cards/spending';
 import { lockMember } from '../profile/service';
-import { promoUses } from '../promo/tables';
+import { recordPromoUse } from '../promo/service';
 import { markWishesGiven } from '../wishes/giving';
 import { destinationOf } from './destination';
 import { locationOf, orderById, type FullOrder } from './queries';
-import { giftCardFor, priceRequest } from './quote';
-import { storeOrder } from './store';
+import { giftCardFor, priceRequest, quoteLines } from './quote';
+import { storeOrder, type NewOrder } from './store';
 import { isOpen } from './tables';
 
 interface Attempt {
@@ -85,14 +85,20 @@ export async function placeOrder(
   const payingCard = await giftCardFor(shop, profileId, request);
 
   return transaction(shop.db, async (tx) => {
-    const buyer = await lockMember(tx, profileId);
-    const earlier = await earlierOrder(shop, tx, attempt);
+    const [buyer, earlier] = await awaitPipelined([lockMember(tx, profileId), earlierOrder(shop, tx, attempt)]);
     if (earlier) return earlier;
 
-    const card = await lockCard(shop, tx, buyer.cardId);
+    const [card, quotedLines, destination] = await awaitPipelined([
+      lockCard(shop, tx, buyer.cardId),
+      quoteLines(shop, tx, request),
+      destinationOf(tx, buyer, request),
+    ]);
     const giftCard = payingCard && (await lockGiftCard(tx, payingCard.id));
-    const quote = await priceRequest(shop, tx, request, { phone: buyer.phone, balance: card.balance, giftCard });
-    const destination = await destinationOf(tx, buyer, request);
+    const quote = await priceRequest(shop, tx, request, quotedLines, {
+      phone: buyer.phone,
+      balance: card.balance,
+      giftCard,
+    });
     checkAgreed(request, quote);
 
     const createdAt = shop.clock.now();
@@ -100,7 +106,7 @@ export async function placeOrder(
     const promo = quote.promoDiscount > 0 ? quote.promo : null;
     const giftCardId = giftCard && quote.giftCardUsed > 0 ? giftCard.id : null;
     const id = randomUUID();
-    const order = await storeOrder(shop, tx, request.giftCards, {
+    const newOrder: NewOrder = {
       ...quote,
       ...destination,
       ...attempt,
@@ -114,22 +120,19 @@ export async function placeOrder(
       promoCode: promo?.code ?? null,
       giftCardId,
       createdAt,
-    });
-    if (promo)
-      await tx.insert(promoUses).values({ orderId: id, promoId: promo.id, phoneHash: keyedHash(shop, buyer.phone) });
-    if (giftCardId)
-      await moveGiftMoney(shop, tx, { giftCardId, amount: -quote.giftCardUsed, kind: 'spend', purchaseId: id });
-    await postPurchase(shop, tx, card, {
-      id,
-      origin: { orderId: id, profileId },
-      spent: quote.bonusSpent,
-      earned: quote.earned,
-    });
-    await markWishesGiven(tx, buyer, id);
-    if (request.fromCart) await removeOrdered(tx, profileId, order.items);
+    };
+    const purchase = { id, origin: { orderId: id, profileId }, spent: quote.bonusSpent, earned: quote.earned };
 
-    // Last, because other buyers wait on these rows until the commit.
-    await moveStock(shop, tx, 'reserve', locationOf(order), order.items);
+    const [order] = await awaitPipelined([
+      storeOrder(shop, tx, request.giftCards, newOrder),
+      promo && recordPromoUse(shop, tx, { orderId: id, promoId: promo.id, phone: buyer.phone }),
+      giftCardId && moveGiftMoney(shop, tx, { giftCardId, amount: -quote.giftCardUsed, kind: 'spend', purchaseId: id }),
+      postPurchase(shop, tx, card, purchase),
+      markWishesGiven(tx, buyer, id),
+      request.fromCart && removeOrdered(tx, profileId, newOrder.items),
+      // Last, because other buyers wait on these rows until the commit.
+      moveStock(shop, tx, 'reserve', locationOf(newOrder), newOrder.items),
+    ]);
     return order;
   });
 }

@@ -15,7 +15,9 @@ export function checkLineUnits({ settings: { MAX_LINE_UNITS: max } }: Shop, qty:
   throw new Refusal('too_many_units', { message, details: { max } });
 }
 
-async function quoteLines(shop: Shop, db: Db, { items, fulfilment, storeId }: OrderRequest): Promise<Quote['items']> {
+export async function quoteLines(shop: Shop, db: Db, request: OrderRequest): Promise<Quote['items']> {
+  const { items, giftCards, fulfilment, storeId } = request;
+  if (items.length + giftCards.length === 0) throw new Refusal('order_empty');
   const wanted = new Map<string, number>();
   for (const { variantId, qty } of items) wanted.set(variantId, qty + (wanted.get(variantId) ?? 0));
   const offers = await offersById(db, [...wanted.keys()], shop.clock.now());
@@ -45,10 +47,9 @@ export async function priceRequest(
   shop: Shop,
   db: Db,
   request: OrderRequest,
+  items: Quote['items'],
   { phone, balance, giftCard }: Purse,
 ): Promise<Quote & { promo: UsablePromo | null }> {
-  if (request.items.length + request.giftCards.length === 0) throw new Refusal('order_empty');
-  const items = await quoteLines(shop, db, request);
   const goods = sumOf(items, (line) => line.price * line.qty);
   const promo = request.promoCode ? await usablePromo(shop, db, request.promoCode, phone, goods) : null;
   const giftCardBalance = giftCard ? spendableBalance(shop, giftCard) : 0;
@@ -76,7 +77,7 @@ export async function giftCardFor(
 export async function quoteOrder(shop: Shop, profileId: string, request: OrderRequest): Promise<Quote> {
   const { phone, cardId } = await memberOf(shop.db, profileId);
   const { balance } = await readCard(shop, shop.db, cardId);
-  return priceRequest(shop, shop.db, request, {
+  return priceRequest(shop, shop.db, request, await quoteLines(shop, shop.db, request), {
     phone,
     balance,
     giftCard: await giftCardFor(shop, profileId, request),

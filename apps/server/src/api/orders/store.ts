@@ -17,7 +17,7 @@ const insertLines = inserterOf(orderLines);
 
 const UNTOUCHED = { refunded: 0, cancelReason: null, collectBy: null, deliveredAt: null };
 
-type NewOrder = Omit<FullOrder, keyof typeof UNTOUCHED | 'seq' | 'number' | 'giftCards'>;
+export type NewOrder = Omit<FullOrder, keyof typeof UNTOUCHED | 'seq' | 'number' | 'giftCards'>;
 
 /** Writes a new order with its lines and the gift cards that it buys, and announces it. */
 export async function storeOrder(

@@ -1,8 +1,9 @@
 import { formatMoney, promoFault, Refusal, type PromoLimits, type PromoTerms } from '@lukoshko/core';
 import { sql } from 'drizzle-orm';
-import { rows, type Db } from '../../db/database';
+import { rows, type Db, type Tx } from '../../db/database';
 import { keyedHash } from '../../runtime/secrets';
 import type { Shop } from '../../shop';
+import { promoUses } from './tables';
 
 export type UsablePromo = PromoTerms & { id: string; code: string };
 
@@ -33,4 +34,13 @@ export async function usablePromo(
   }
   if (fault) throw new Refusal(fault);
   return promo;
+}
+
+/** The use counts against a keyed hash of `phone`, so deleting the account does not reset `perUserLimit`. */
+export async function recordPromoUse(
+  shop: Shop,
+  tx: Tx,
+  { orderId, promoId, phone }: { orderId: string; promoId: string; phone: string },
+): Promise<void> {
+  await tx.insert(promoUses).values({ orderId, promoId, phoneHash: keyedHash(shop, phone) });
 }

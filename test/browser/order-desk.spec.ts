@@ -74,3 +74,24 @@ test('support finds an order by phone and can only cancel it, with a reason', as
   expect((await anna.api.getOrder({ params: { id } })).status).toBe('cancelled');
   expect(await anna.api.getCard()).toMatchObject({ balance: 100, pending: 0 });
 });
+
+test('the office shows a banner for as long as its socket is disconnected', async ({ shop, office }) => {
+  const page = await office(await addEmployee(shop, 'store'), '/orders');
+  let isServerReachable = true;
+  let activeSocket;
+  await page.routeWebSocket(/\/ws\?/, (socket) => {
+    if (isServerReachable) activeSocket = socket;
+    else void socket.close();
+  });
+  await page.reload();
+  await expect(page.getByText('Здесь пока пусто')).toBeVisible();
+  await expect.poll(() => activeSocket).toBeDefined();
+  const banner = page.getByText('Нет связи. Данные на странице могли устареть');
+
+  isServerReachable = false;
+  await activeSocket.close();
+  await expect(banner).toBeVisible();
+
+  isServerReachable = true;
+  await expect(banner).toBeHidden({ timeout: 45_000 });
+});

@@ -5,6 +5,7 @@ import { Fragment, Suspense, type ReactNode } from 'react';
 import { Navigate, NavLink as RouterLink, Route, Routes } from 'react-router';
 import { Art } from '../kit/Art';
 import { Placeholder } from '../kit/Loaded';
+import { OfflineBanner } from './OfflineBanner';
 import { PageGuard } from './PageGuard';
 import { SECTION_GROUPS, sections } from './sections';
 import { signOut, useEmployee } from './session';
@@ -62,6 +63,7 @@ export function Frame(): ReactNode {
         </ScrollArea>
       </AppShell.Navbar>
       <AppShell.Main>
+        <OfflineBanner />
         <Suspense fallback={<Placeholder />}>
           <Routes>
             {allowed.map(({ path, page: Content }) => (

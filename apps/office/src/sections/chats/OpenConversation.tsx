@@ -57,14 +57,14 @@ export function OpenConversation({ id }: { id: string }): ReactNode {
     <Loaded query={query}>
       {(conversation) => (
         <>
-          <Paper className={classes.column}>
+          <Paper className={`${classes.column} ${classes.conversation}`}>
             <Heading conversation={conversation} />
             <Divider />
             <Messages roomId={id} />
             <Divider />
             <Reply roomId={id} />
           </Paper>
-          <Paper p="md" tabIndex={0} className={`${classes.scrolling} ${classes.about}`}>
+          <Paper p="md" tabIndex={0} className={classes.scrolling}>
             {conversation.kind === 'doctor' ? <AboutChild roomId={id} /> : <AboutCustomer roomId={id} />}
           </Paper>
         </>

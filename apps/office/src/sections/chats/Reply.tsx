@@ -4,7 +4,7 @@ import { IconPhoto } from '@tabler/icons-react';
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState, type KeyboardEvent, type ReactNode } from 'react';
 import { api } from '../../api/connection';
-import { socket, useLive } from '../../api/live';
+import { socket, useIsDisconnected } from '../../api/live';
 
 interface Draft {
   text: string;
@@ -23,9 +23,8 @@ const newClientId = (): string => crypto.getRandomValues(new Uint32Array(4)).joi
 
 export function Reply({ roomId }: { roomId: string }): ReactNode {
   const [draft, setDraft] = useState(drafts.get(roomId) ?? BLANK);
-  const [linkLost, setLinkLost] = useState(false);
+  const isDisconnected = useIsDisconnected();
   const resetPicker = useRef<() => void>(null);
-  useLive(({ type }) => setLinkLost(type === 'closed'));
 
   function edit(change: Partial<Draft>): void {
     const next = { ...draft, ...change, clientId: newClientId() };
@@ -54,7 +53,7 @@ export function Reply({ roomId }: { roomId: string }): ReactNode {
 
   return (
     <Stack gap="xs" p="sm">
-      {linkLost && (
+      {isDisconnected && (
         <Alert color="bonus" py="xs">
           Связь прервалась. Подключаемся снова…
         </Alert>

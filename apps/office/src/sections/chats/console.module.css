@@ -24,10 +24,13 @@
 
 @media (max-width: 1000px) {
   .console {
-    grid-template-columns: 270px minmax(0, 1fr);
+    height: max(420px, 100dvh - 140px);
+    grid-template: repeat(2, minmax(0, 1fr)) / 270px minmax(0, 1fr);
   }
 
-  .about {
-    grid-column: 1 / -1;
+  /* Leaves the cell under the queue for the customer or child panel. */
+  .conversation,
+  .unchosen {
+    grid-area: 1 / 2 / -1;
   }
 }

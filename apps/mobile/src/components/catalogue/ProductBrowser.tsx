@@ -33,6 +33,7 @@ export function ProductBrowser({ scope, empty, intro }: Props): ReactNode {
   const products = useProducts({ ...scope, ...refinements, sort });
   const { total = 0, searchedInstead } = products.data?.pages[0] ?? {};
   const active = countRefinements(refinements);
+  const isEmptyScope = products.isSuccess && total === 0 && active === 0;
   const overFiltered: EmptyStateProps = {
     icon: 'search',
     title: 'Таких товаров нет',
@@ -46,16 +47,18 @@ export function ProductBrowser({ scope, empty, intro }: Props): ReactNode {
       {searchedInstead ? (
         <Note glyph="spellcheck" text={`Показываем результаты по запросу «${searchedInstead}»`} />
       ) : null}
-      <Rail>
-        <Chip
-          role="button"
-          glyph="tune"
-          title={active ? `Фильтры · ${active}` : 'Фильтры'}
-          chosen={active > 0}
-          onPress={() => setSheet('filters')}
-        />
-        <Chip role="button" glyph="swap-vert" title={sortTitle(sort)} onPress={() => setSheet('sort')} />
-      </Rail>
+      {!isEmptyScope && (
+        <Rail>
+          <Chip
+            role="button"
+            glyph="tune"
+            title={active ? `Фильтры · ${active}` : 'Фильтры'}
+            chosen={active > 0}
+            onPress={() => setSheet('filters')}
+          />
+          <Chip role="button" glyph="swap-vert" title={sortTitle(sort)} onPress={() => setSheet('sort')} />
+        </Rail>
+      )}
       {total > 0 && (
         <Txt kind="caption" className="-my-1">
           {formatGoods(total)}

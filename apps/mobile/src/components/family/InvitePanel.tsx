@@ -2,7 +2,7 @@ import { MAX_FAMILY_SIZE, type Family } from '@lukoshko/core';
 import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSecondsUntil } from '@/hooks/clock';
-import { useCreateInvite } from '@/hooks/family';
+import { useCreateInvite, useFamily } from '@/hooks/family';
 import { formatSpan } from '@/utils/dates';
 import { copyCode, shareInvite } from '@/utils/sharing';
 import { Art, BigCode, Button, Txt } from '../common';
@@ -15,6 +15,8 @@ function pitch(isOwner: boolean, full: boolean): string {
 
 export function InvitePanel({ family: { invite, members }, isOwner }: { family: Family; isOwner: boolean }): ReactNode {
   const creating = useCreateInvite();
+  // The persisted family omits `invite`, and creating one before the refetch ends would revoke a live code.
+  const { isFetching } = useFamily();
   const postcard = useRef<View>(null);
   const seconds = useSecondsUntil(invite?.expiresAt ?? 0);
   const full = members.length >= MAX_FAMILY_SIZE;
@@ -45,7 +47,8 @@ export function InvitePanel({ family: { invite, members }, isOwner }: { family: 
           </View>
         </View>
       ) : (
-        isOwner && !full && <Button className="mx-4 mb-4" title="Пригласить" {...create} />
+        isOwner &&
+        !full && <Button className="mx-4 mb-4" title="Пригласить" {...create} busy={creating.isPending || isFetching} />
       )}
     </View>
   );

@@ -2,7 +2,7 @@
 export async function settled(page) {
   const isStill = () =>
     document.body.innerText.trim() &&
-    !document.querySelector('[aria-label="Загрузка"]') &&
+    ![...document.querySelectorAll('[aria-label="Загрузка"]')].some((skeleton) => skeleton.checkVisibility()) &&
     [...document.images].every((image) => image.complete || image.loading === 'lazy');
   // Twice, because one answer often starts the next request.
   for (let pass = 0; pass < 2; pass += 1) {

@@ -2,11 +2,13 @@
 import { chromium } from '@playwright/test';
 import { hostApp } from '../browser/support/app-host';
 import { launchOptions } from '../browser/support/chromium';
-import { openApp, openOffice } from '../browser/support/pages';
+import { openApp } from '../browser/support/pages';
 import { addShopper } from '../support/people';
 import { openShop } from '../support/shop';
 import { tourDemo } from './demo';
 import { pressIfVisible, settled } from './inspect';
+import { captureOffice, OFFICE_LOOKS } from './office-screenshots';
+import { interceptRequests, leaveRequestPending, respondWithLongNames, respondWithRateLimit } from './route-handlers';
 
 const SMALL = { width: 320, height: 640 };
 const DATA = /\/api\/(?!media|uploads)/;
@@ -20,33 +22,14 @@ const LARGE_TEXT = Object.entries({ xs: 12, sm: 14, base: 16, lg: 18, xl: 20, '2
   .concat(`input, textarea { font-size: ${16 * 1.4}px !important }`)
   .join('\n');
 
-function lengthened(key, value) {
-  if (!value || typeof value !== 'string') return value;
-  if (/^name$|Name$/.test(key) && !/^(Размер|Цвет)$/.test(value)) return `${value}-Апполинария Константиновна`;
-  return /^(title|label)$/.test(key) ? `${value} с очень длинным и подробным названием` : value;
-}
-
 const LOOKS = {
   390: {},
   320: { viewport: SMALL },
   'large-text': { after: (page) => page.addStyleTag({ content: LARGE_TEXT }) },
-  'long-names': {
-    viewport: SMALL,
-    async answer(route) {
-      const response = await route.fetch();
-      const text = await response.text();
-      await route.fulfill({ response, body: text && JSON.stringify(JSON.parse(text, lengthened)) });
-    },
-  },
-  loading: { answer: async () => undefined, wait: (page) => page.waitForTimeout(1000) },
+  'long-names': { viewport: SMALL, handleRoute: respondWithLongNames },
+  loading: { handleRoute: leaveRequestPending, wait: (page) => page.waitForTimeout(1000) },
   empty: { newcomer: true },
-  error: {
-    answer: (route) =>
-      route.fulfill({
-        status: 429,
-        json: { reason: 'too_many_requests', message: 'Слишком много запросов. Попробуйте чуть позже' },
-      }),
-  },
+  error: { handleRoute: respondWithRateLimit },
   offline: {
     async after(page, network) {
       // The app writes its query cache to storage at most once per second.
@@ -66,7 +49,7 @@ const network = await hostApp(shop.url);
 const browser = await chromium.launch(launchOptions);
 
 async function shootApp(look, { people, screens }) {
-  const { viewport = { width: 390, height: 844 }, answer, after, wait = settled, newcomer } = LOOKS[look];
+  const { viewport = { width: 390, height: 844 }, handleRoute, after, wait = settled, newcomer } = LOOKS[look];
   const wanted = among(screens.map(({ name }) => name));
   for (const [who, person] of Object.entries(people)) {
     const page = await openApp(
@@ -76,8 +59,7 @@ async function shootApp(look, { people, screens }) {
       'about:blank',
       { viewport },
     );
-    // A request may be dropped by the next navigation.
-    if (answer) await page.route(DATA, (route) => answer(route).catch(() => undefined));
+    await interceptRequests(page, DATA, handleRoute);
     for (const { name, path, press } of screens.filter(
       (screen) => screen.who === who && wanted.includes(screen.name),
     )) {
@@ -92,27 +74,10 @@ async function shootApp(look, { people, screens }) {
   }
 }
 
-async function shootOffice({ employee }) {
-  const page = await openOffice(browser, shop.url, await employee('admin'));
-  await settled(page);
-  for (const section of await page.getByRole('navigation').getByRole('link').all()) {
-    await section.click();
-    await settled(page);
-    const name = new URL(page.url()).pathname.split('/')[2];
-    await page.screenshot({ path: `screenshots/office/${name}.png` });
-    const record = page.locator('tbody td:first-child button').first();
-    if (!(await record.isVisible())) continue;
-    await record.click();
-    await settled(page);
-    await page.screenshot({ path: `screenshots/office/${name}-open.png` });
-    await page.goto('/office');
-  }
-}
-
 try {
   const demo = await tourDemo(shop);
-  for (const look of among([...Object.keys(LOOKS), 'office'])) {
-    await (look === 'office' ? shootOffice(demo) : shootApp(look, demo));
+  for (const look of among(Object.keys({ ...LOOKS, ...OFFICE_LOOKS }))) {
+    await (look in OFFICE_LOOKS ? captureOffice(browser, shop, demo, look) : shootApp(look, demo));
     console.log(`screenshots/${look}`);
   }
 } finally {

@@ -1,6 +1,8 @@
 .console {
   display: grid;
-  grid-template: max(420px, 100dvh - 140px) / 290px minmax(0, 1fr) 280px;
+  height: max(420px, 100dvh - 140px);
+  grid-template-columns: 290px minmax(0, 1fr) 280px;
+  grid-auto-rows: minmax(0, 1fr);
   gap: var(--mantine-spacing-sm);
 }
 
@@ -24,13 +26,11 @@
 
 @media (max-width: 1000px) {
   .console {
-    height: max(420px, 100dvh - 140px);
-    grid-template: repeat(2, minmax(0, 1fr)) / 270px minmax(0, 1fr);
+    grid-template-columns: 270px minmax(0, 1fr);
   }
 
   /* Leaves the cell under the queue for the customer or child panel. */
-  .conversation,
-  .unchosen {
-    grid-area: 1 / 2 / -1;
+  .conversation {
+    grid-area: 1 / 2 / span 2;
   }
 }

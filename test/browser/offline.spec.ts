@@ -105,3 +105,31 @@ test('on a warm start, Home and Card are drawn before the server has answered an
   await expect(seen(page, formatCardNumber(number))).toBeVisible();
   await expect(seen(page, 'Нет сети')).toBeHidden();
 });
+
+test('a lost refresh response followed by hours offline does not sign the user out', async ({
+  shop,
+  phone,
+  network,
+}) => {
+  const mother = await addShopper(shop);
+  const { number } = await mother.api.getCard();
+  await shop.advance(2);
+  const page = await phone(mother, 'about:blank');
+  await page.route(
+    '**/auth/refresh',
+    async (route) => {
+      await route.fetch();
+      network.cut();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await page.goto('/card');
+  await expect(seen(page, 'Нет сети')).toBeVisible();
+
+  await shop.advance(3);
+  await page.reload();
+  network.restore();
+
+  await expect(seen(page, formatCardNumber(number))).toBeVisible();
+});

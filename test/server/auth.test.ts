@@ -1,4 +1,5 @@
 import { isEan13, MINUTE } from '@lukoshko/core';
+import { randomUUID } from 'node:crypto';
 import { afterAll, describe, expect, test } from 'vitest';
 import { outcome, tally } from '../support/outcomes';
 import { addEmployee, addShopper, lastCode, newPhone } from '../support/people';
@@ -96,6 +97,33 @@ describe('sessions', () => {
     shop.clock.advance(11 * MINUTE);
     expect(await outcome(refresh(tokens.refreshToken))).toBe('unauthorized');
     expect(await outcome(refresh(next.refreshToken))).toBe('ok');
+  });
+
+  async function refreshAndPassGracePeriod() {
+    const { tokens } = await addShopper(shop);
+    const body = { refreshToken: tokens.refreshToken, retryKey: randomUUID() };
+    const rotatedTokens = await shop.guest.refreshSession({ body });
+    shop.clock.advance(11 * MINUTE);
+    return { body, rotatedTokens };
+  }
+
+  test('after the grace period, a retry with the same retryKey returns the same refresh token', async () => {
+    const { body, rotatedTokens } = await refreshAndPassGracePeriod();
+    expect((await shop.guest.refreshSession({ body })).refreshToken).toBe(rotatedTokens.refreshToken);
+  });
+
+  test.each([
+    ['another', randomUUID()],
+    ['no', undefined],
+  ])('after the grace period, a retry with %s retryKey is refused', async (_, retryKey) => {
+    const { body } = await refreshAndPassGracePeriod();
+    expect(await outcome(shop.guest.refreshSession({ body: { ...body, retryKey } }))).toBe('unauthorized');
+  });
+
+  test('a retryKey expires with the next rotation', async () => {
+    const { body, rotatedTokens } = await refreshAndPassGracePeriod();
+    await refresh(rotatedTokens.refreshToken);
+    expect(await outcome(shop.guest.refreshSession({ body }))).toBe('unauthorized');
   });
 
   test('signing out ends both tokens', async () => {

@@ -79,7 +79,8 @@ test('a long export holds each order once, and a wrong period is refused', async
   const copied = `card_id, request_hash, status, status_history, fulfilment, subtotal, promo_discount, bonus_spent,
                   gift_card_used, total, earned, created_at`;
   await shop.sql(
-    `insert into orders (key_hash, ${copied}) select n, ${copied} from orders, generate_series(1, 2100) n where id = $1`,
+    `insert into orders (id, key_hash, ${copied})
+     select gen_random_uuid(), n, ${copied} from orders, generate_series(1, 2100) n where id = $1`,
     [id],
   );
   const numbers = (await exported()).map((row) => row['Номер']);

@@ -2,9 +2,14 @@ import { authRoutes, isOutage, isRefusal, mayCall, Refusal, takesToken, type Tok
 import type { Send } from './api';
 import { exchange } from './http';
 
+interface StoredTokens extends TokenPair {
+  /** Set from the start of a refresh until its response arrives. */
+  retryKey?: string;
+}
+
 export interface TokenVault {
-  read(): Promise<TokenPair | null>;
-  write(tokens: TokenPair | null): Promise<void>;
+  read(): Promise<StoredTokens | null>;
+  write(tokens: StoredTokens | null): Promise<void>;
 }
 
 export type ConnectionEvent = 'reached' | 'unreachable' | 'session_refused';
@@ -23,7 +28,8 @@ export interface Connection {
   subscribe(listener: (event: ConnectionEvent) => void): () => void;
 }
 
-export function connect(baseUrl: string, vault: TokenVault): Connection {
+/** With `createRetryKey`, which returns a random UUID, a refresh whose response was lost can be retried at any later time. */
+export function connect(baseUrl: string, vault: TokenVault, createRetryKey?: () => string): Connection {
   const listeners = new Set<(event: ConnectionEvent) => void>();
   const emit = (event: ConnectionEvent): void => listeners.forEach((listener) => listener(event));
   let known: TokenPair | null | undefined;
@@ -64,8 +70,12 @@ export function connect(baseUrl: string, vault: TokenVault): Connection {
     const startedIn = epoch;
     try {
       // Another tab, or a background task, may have rotated the token since it was read.
-      const { refreshToken } = (await vault.read()) ?? current;
-      const pair = (await watched(authRoutes.refreshSession, { body: { refreshToken } })) as TokenPair;
+      const stored: StoredTokens = (await vault.read()) ?? current;
+      if (startedIn !== epoch) throw new Refusal('unauthorized');
+      const { refreshToken, retryKey = createRetryKey?.() } = stored;
+      // Saved before the request, so that a retry after a restart sends the same key.
+      if (retryKey !== stored.retryKey) await vault.write({ ...stored, retryKey });
+      const pair = (await watched(authRoutes.refreshSession, { body: { refreshToken, retryKey } })) as TokenPair;
       if (startedIn !== epoch) throw new Refusal('unauthorized');
       await keep(pair);
       return pair.accessToken;

@@ -49,7 +49,7 @@ export async function applyCode(page, title, code) {
 
 export async function expectBonuses(page, balance, pending) {
   await page.goto('/card', { waitUntil: 'commit' });
-  // The cached card is drawn first. A test that went on then could move the clock in the middle of a token refresh.
+  // The cached card is rendered first, and the assertions must be on the server's values.
   await page.waitForResponse((response) => response.url().endsWith('/api/card') && response.ok());
   await expect(page.getByLabel(`Можно потратить: ${balance}`, { exact: true })).toBeVisible();
   await expect(page.getByLabel(`Ожидают: ${pending}`, { exact: true })).toBeVisible();

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ANYONE } from '../rules/roles';
-import { oneTimeCode, phone, text } from './fields';
+import { id, oneTimeCode, phone, text } from './fields';
 import { profileSchema } from './profile';
 import { route } from './route';
 
@@ -22,7 +22,11 @@ export const authRoutes = {
     response: tokenPairSchema.extend({ profile: profileSchema, isNew: z.boolean() }),
   }),
   refreshSession: route('POST /auth/refresh', ANYONE, 'Trade a refresh token for a new pair', {
-    body: refreshBody,
+    body: refreshBody.extend({
+      retryKey: id
+        .optional()
+        .meta({ description: 'A random UUID. A retry that repeats it is accepted after the grace period.' }),
+    }),
     response: tokenPairSchema,
   }),
   endSession: route('POST /auth/logout', ANYONE, 'End the session that a refresh token belongs to', {

@@ -26,7 +26,7 @@ const shopperEndpoints = serve(authRoutes, {
       return { ...(await openSession(shop, tx, { profileId: profile.id })), profile, isNew };
     });
   },
-  refreshSession: (shop, { body }) => refreshSession(shop, body.refreshToken),
+  refreshSession: (shop, { body }) => refreshSession(shop, body.refreshToken, body.retryKey),
   endSession: (shop, { body }) => endSession(shop.db, body.refreshToken),
 });
 

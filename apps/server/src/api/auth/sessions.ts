@@ -36,13 +36,20 @@ export async function openSession(shop: Shop, db: Db, holder: Holder): Promise<T
   return { accessToken: await issueAccessToken(shop, db, session.id), refreshToken };
 }
 
-export function refreshSession(shop: Shop, presented: string): Promise<TokenPair> {
+/**
+ * Rotates the refresh token. The replaced token stays valid for LOST_REPLY_GRACE, and together with the same `retryKey`
+ * until the next rotation, because a phone that lost the response may then be offline for hours.
+ */
+export function refreshSession(shop: Shop, presented: string, retryKey?: string): Promise<TokenPair> {
   const now = shop.clock.now();
   const hash = tokenHash(presented);
+  const retryKeyHash = retryKey ? tokenHash(retryKey) : null;
   // Derived and not random, so that a retry after a lost reply gets the same successor.
   const refreshToken = keyedHash(shop, `refresh:${presented}`);
   return transaction(shop.db, async (tx) => {
-    const isRetry = and(eq(sessions.previousHash, hash), gt(sessions.rotatedAt, later(now, -LOST_REPLY_GRACE)));
+    const isWithinGrace = gt(sessions.rotatedAt, later(now, -LOST_REPLY_GRACE));
+    const hasSameRetryKey = retryKeyHash ? eq(sessions.retryKeyHash, retryKeyHash) : undefined;
+    const isRetry = and(eq(sessions.previousHash, hash), or(isWithinGrace, hasSameRetryKey));
     const [session] = await tx
       .select()
       .from(sessions)
@@ -53,7 +60,7 @@ export function refreshSession(shop: Shop, presented: string): Promise<TokenPair
       const expiresAt = later(now, idleLimit(session.staffId !== null));
       await tx
         .update(sessions)
-        .set({ refreshHash: tokenHash(refreshToken), previousHash: hash, rotatedAt: now, expiresAt })
+        .set({ refreshHash: tokenHash(refreshToken), previousHash: hash, retryKeyHash, rotatedAt: now, expiresAt })
         .where(eq(sessions.id, session.id));
     }
     return { accessToken: await issueAccessToken(shop, tx, session.id), refreshToken };

@@ -14,6 +14,8 @@ export const sessions = pgTable(
     staffId: uuid().references(() => staff.id, { onDelete: 'cascade' }),
     refreshHash: text().notNull().unique(),
     previousHash: text().unique(),
+    /** Hash of the `retryKey` sent with the token in `previousHash`, if any. */
+    retryKeyHash: text(),
     rotatedAt: moment().notNull(),
     expiresAt: moment().notNull(),
   },

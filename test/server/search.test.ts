@@ -60,6 +60,13 @@ test('titles rank above descriptions, goods in stock above the rest, and a pram 
   ]);
 });
 
+test('an exact spelling ranks above another word with the same root', async () => {
+  await addProduct(shop, { title: 'Юла «Нямими»' });
+  await addProduct(shop, { title: 'Печенье', brand: 'Ням-Ням', ratingAvg: 5 });
+
+  expect(await titles('нямими')).toEqual(['Юла «Нямими»', 'Печенье']);
+});
+
 test('results take filters, a sort and paging', async () => {
   expect(await titles('коляски', { brand: 'Аист' })).toEqual(['Коляска 3 в 1']);
   expect(await titles('коляски', { categoryId: prams.id, inStock: true })).toEqual([PRAM]);

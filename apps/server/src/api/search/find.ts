@@ -6,7 +6,7 @@ import { EXACT_SKU, WHOLLY_IN_TITLE, type Candidates } from '../listing/order';
 import { correctionsOf } from './corrections';
 import { lookUp } from './look-up';
 import { readingsOf, shareRoot } from './readings';
-import { titleScorer } from './relevance';
+import { createTitleScorer } from './relevance';
 import { rootsOf } from './roots';
 import { isTitleWord } from './titles';
 import { skuLexeme } from './words';
@@ -24,9 +24,10 @@ export async function findAsTyped(db: Db, mirror: Mirror, text: string): Promise
   const { found, skus } = await lookUp(db, goods, readings, sku);
   const vocabulary = goods.vocabulary();
   const scorers = readings.map((reading) =>
-    titleScorer(
+    createTitleScorer(
       vocabulary,
       reading.filter(isTitleWord).map((word) => vocabulary.formsOf(word)),
+      reading,
     ),
   );
   const relevanceOf = (good: Good): number => {

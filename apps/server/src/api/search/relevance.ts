@@ -4,23 +4,37 @@ import { roleOf, wordIdOf, type TitleWord } from './titles';
 import type { Vocabulary } from './vocabulary';
 
 /**
- * Scores a title by the parts that the searched words play in it. `terms` has, for each searched word (16 at most),
- * the title words that stand for it.
+ * Returns a function that scores a product's title by the roles of its matching words. `terms` holds the matching title
+ * words for each query word (16 at most). A word spelled exactly as in `queryWords` breaks a tie between equal roles.
  */
-export function titleScorer(vocabulary: Vocabulary, terms: TitleWord[][]): (good: Good) => number {
-  const termsOfWord = new Uint16Array(vocabulary.byId.length);
-  terms.forEach((forms, term) => forms.forEach(({ id }) => (termsOfWord[id] = (termsOfWord[id] ?? 0) | (1 << term))));
-  const everyTerm = (1 << terms.length) - 1;
-  const { items, starts, ends } = vocabulary.tokens;
-  return (good) => {
-    let met = 0;
-    let score = 0;
-    for (let at = starts.at(good), end = ends.at(good); at < end; at += 1) {
-      const token = items.at(at);
-      const added = (termsOfWord[wordIdOf(token)] ?? 0) & ~met;
-      if (added !== 0) score += roleOf(token) + 1;
-      met |= added;
+export function createTitleScorer(
+  vocabulary: Vocabulary,
+  terms: TitleWord[][],
+  queryWords: string[] = [],
+): (good: Good) => number {
+  // Bit N of a word's mask is set if the word matches terms[N].
+  const termMasks = new Uint16Array(vocabulary.byId.length);
+  const exactWordIds = new Set<number>();
+  for (const [termIndex, words] of terms.entries()) {
+    for (const { id, text } of words) {
+      termMasks[id] = (termMasks[id] ?? 0) | (1 << termIndex);
+      if (queryWords.includes(text)) exactWordIds.add(id);
     }
-    return met === everyTerm ? WHOLLY_IN_TITLE + score : score;
+  }
+  const allTermsMask = (1 << terms.length) - 1;
+  const { items, starts, ends } = vocabulary.tokens;
+
+  return (good) => {
+    let matchedMask = 0;
+    let score = 0;
+    for (let index = starts.at(good), end = ends.at(good); index < end; index += 1) {
+      const token = items.at(index);
+      const newTermsMask = (termMasks[wordIdOf(token)] ?? 0) & ~matchedMask;
+      if (newTermsMask === 0) continue;
+      matchedMask |= newTermsMask;
+      score += 2 * (roleOf(token) + 1);
+      if (exactWordIds.has(wordIdOf(token))) score += 1;
+    }
+    return matchedMask === allTermsMask ? WHOLLY_IN_TITLE + score : score;
   };
 }

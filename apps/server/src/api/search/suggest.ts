@@ -5,7 +5,7 @@ import { currentMirror, type Mirror } from '../listing/mirror';
 import { pickPage, pointsOf, WHOLLY_IN_TITLE } from '../listing/order';
 import { isExpensiveResult, ResultCache } from '../listing/result-cache';
 import { findGoods, type Matches } from './find';
-import { titleScorer } from './relevance';
+import { createTitleScorer } from './relevance';
 import { inOtherLayout } from './scripts';
 import { ROLE, roleOf, wordIdOf, type TitleWord } from './titles';
 import type { Vocabulary } from './vocabulary';
@@ -56,7 +56,7 @@ function complete(vocabulary: Vocabulary, text: string): Completed | undefined {
   if (last.length < (terms.length > 0 ? 1 : 2)) return undefined;
   const every = [...new Set([...vocabulary.formsOf(last), ...vocabulary.completionsOf(last)])];
   const completions = terms.length > 0 ? every : every.slice(0, MAX_COMPLETIONS);
-  const relevanceOf = titleScorer(vocabulary, [...terms, completions]);
+  const relevanceOf = createTitleScorer(vocabulary, [...terms, completions]);
   const found = vocabulary.goodsWithAny(terms[0] ?? completions).filter((good) => relevanceOf(good) >= WHOLLY_IN_TITLE);
   if (found.length === 0) return startsPreposition(last) ? complete(vocabulary, lead) : undefined;
   const unused = completions.filter((word) => !terms.some((forms) => forms.includes(word)));

@@ -49,7 +49,7 @@ export const orders = pgTable(
     index().on(t.profileId, t.number),
     index('orders_open_index').on(t.profileId).where(isOpen),
     index().on(t.cardId),
-    index().on(t.createdAt),
+    index().on(t.createdAt, t.storeId),
     index().on(t.status, t.number),
     index().on(t.storeId, t.status, t.number),
     index().on(t.storeId, t.number),

@@ -12,8 +12,7 @@ export async function expectUsable(page) {
     .locator('html, :has(> table)')
     .evaluateAll((boxes) => boxes.filter((box) => box.scrollWidth > box.clientWidth).length);
   expect(tooWide).toBe(0);
-  // Retried, because text that is still fading in has no contrast yet.
-  await expect(() => expectAccessible(page)).toPass({ timeout: 30_000 });
+  await expectAccessible(page);
 }
 
 /** The next such request reaches the server, but its answer doesn't come back. */

@@ -21,6 +21,8 @@ export async function save(page, action = 'Сохранить') {
 }
 
 export async function expectAccessible(page) {
+  // axe reports low contrast for text in the middle of an opacity transition, such as a closing notification.
+  await page.addStyleTag({ content: '* { transition: none !important }' });
   const { violations } = await new AxeBuilder({ page }).analyze();
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect(serious.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`))).toEqual([]);

@@ -1,7 +1,8 @@
+import { addEmployee } from '../support/people';
 import { tourDemo } from '../tour/demo';
 import { pressIfVisible, phoneFaults, settled } from '../tour/inspect';
-import { expect, test } from './support/fixtures';
-import { expectAccessible } from './support/office-forms';
+import { button, expect, test } from './support/fixtures';
+import { expectAccessible, fill } from './support/office-forms';
 
 test.describe.configure({ timeout: 900_000 });
 
@@ -29,4 +30,17 @@ test('no page of the office has a serious axe finding', async ({ shop, office })
     await settled(page);
     await expect.soft(expectAccessible(page), page.url()).resolves.toBeUndefined();
   }
+});
+
+test('an office notification has no serious axe finding', async ({ shop, office }) => {
+  const page = await office(await addEmployee(shop, 'manager'), '/categories');
+  await button(page, 'Новая категория').click();
+  await fill(page, { Название: 'Одежда' });
+  await button(page, 'Сохранить').click();
+
+  // Hovering cancels the notification's auto-close timeout.
+  await page.getByRole('alert').hover();
+
+  await expectAccessible(page, { includeNotifications: true });
+  await expect(page.getByRole('alert')).toHaveText('Сохранено');
 });

@@ -20,10 +20,13 @@ export async function save(page, action = 'Сохранить') {
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
-export async function expectAccessible(page) {
-  // axe reports low contrast for text in the middle of an opacity transition, such as a closing notification.
+/** Notifications are skipped unless `includeNotifications` is set, because one may close while axe is reading it. */
+export async function expectAccessible(page, { includeNotifications = false } = {}) {
+  // axe reports low contrast for text in the middle of an opacity transition.
   await page.addStyleTag({ content: '* { transition: none !important }' });
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  const axe = new AxeBuilder({ page });
+  if (!includeNotifications) axe.exclude('.mantine-Notifications-root');
+  const { violations } = await axe.analyze();
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect(serious.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`))).toEqual([]);
 }

@@ -5,6 +5,7 @@ import { buy, line, moveTo } from '../support/orders';
 import { addEmployee, addShopper, lastCode } from '../support/people';
 import { choosePhoto, write } from './support/chat';
 import { button, expect, seen, test } from './support/fixtures';
+import { enableAirplaneMode } from './support/steps';
 import { readStorage } from './support/storage';
 
 const storedTexts = async (shop) =>
@@ -25,7 +26,7 @@ test('check 10: a support message written offline shows as sending, and goes whe
   const page = await phone(await addShopper(shop), '/chats');
   await expect(button(page, /Чат с поддержкой/)).toBeVisible();
   await page.evaluate(() => document.fonts.ready);
-  await page.context().setOffline(true);
+  await enableAirplaneMode(page);
   network.cut();
   await button(page, /Чат с поддержкой/).click();
   await write(page, 'Где мой заказ?');

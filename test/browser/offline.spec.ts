@@ -3,7 +3,7 @@ import { addCategory, addProduct } from '../support/goods';
 import { buy, line } from '../support/orders';
 import { addShopper } from '../support/people';
 import { button, expect, seen, test } from './support/fixtures';
-import { link, scan, signIn } from './support/steps';
+import { enableAirplaneMode, link, scan, signIn } from './support/steps';
 import { readStorage, waitForStorage } from './support/storage';
 
 for (const [title, hours] of [
@@ -38,7 +38,7 @@ test('check 9: airplane mode raises the banner at once and keeps the barcode', a
   const mother = await addShopper(shop);
   const page = await phone(mother);
   await expect(seen(page, '0 бонусов')).toBeVisible();
-  await page.context().setOffline(true);
+  await enableAirplaneMode(page);
   await page.getByRole('tab', { name: 'Карта' }).click();
   await expect(seen(page, 'Нет сети')).toBeVisible();
   expect(await scan(page)).toEqual([(await mother.api.getCard()).number]);

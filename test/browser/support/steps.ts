@@ -64,3 +64,9 @@ export async function dragSliderToEnd(page) {
   await page.mouse.move(x + width + 15, y + height / 2, { steps: 8 });
   await page.mouse.up();
 }
+
+/** Waits for the icon font first: a phone bundles it, but the web build downloads it and throws if that fails. */
+export async function enableAirplaneMode(page) {
+  await page.waitForFunction(() => [...document.fonts].some((font) => font.status === 'loaded'));
+  await page.context().setOffline(true);
+}

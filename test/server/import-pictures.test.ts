@@ -1,4 +1,5 @@
 import { fastify } from 'fastify';
+import sharp from 'sharp';
 import { afterAll, expect, test } from 'vitest';
 import { plainPhoto } from '../support/editor-forms';
 import { zipOf } from '../support/import-files';
@@ -86,4 +87,24 @@ test('pictures that are uploaded or zipped with a sheet are taken from beside it
   await load(await files('Ёжик'));
   await load({ 'a.zip': await zipOf(await files('Ежиха')) });
   for (const title of ['Ёжик', 'Ежиха']) expect(await photosOf(title)).toHaveLength(1);
+});
+
+const oversizedCanvas = { width: 6000, height: 5000, channels: 3, background: 'white' } as const;
+
+test.each([
+  ['over the pixel limit', () => sharp({ create: oversizedCanvas }).jpeg({ progressive: true }).toBuffer()],
+  ['over the byte limit', async () => Buffer.concat([await plainPhoto(), Buffer.alloc(16 * 1024 ** 2)])],
+  ['that is not an image', async () => Buffer.from('<html>')],
+])('a local picture %s becomes a warning, and the next one is imported', async (title, createBytes) => {
+  const run = await load({
+    'a.csv': `Название;Цена;Фото\n${title};100;invalid.jpg, valid.jpg`,
+    'invalid.jpg': await createBytes(),
+    'valid.jpg': await plainPhoto(),
+  });
+  expect(run).toMatchObject({
+    status: 'done',
+    report: { warnings: 1 },
+    problems: [{ file: 'a.csv', line: 2, cause: 'bad_picture', title, value: 'invalid.jpg' }],
+  });
+  expect(await photosOf(title)).toHaveLength(1);
 });

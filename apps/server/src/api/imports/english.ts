@@ -24,6 +24,7 @@ const CAUSES: Record<ProblemCause, string> = {
   bad_age: 'the age is unreadable or has no unit',
   unknown_category: 'unknown category',
   unknown_parent: 'the parent category is unknown, so this one goes at the top',
+  bad_picture: 'the picture is corrupt or over a size limit (see docs/imports.md)',
 };
 
 const REFUSALS: Partial<Record<Reason, string>> = {

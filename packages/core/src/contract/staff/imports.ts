@@ -33,6 +33,7 @@ export const PROBLEM_CAUSES = {
   bad_age: 'Не поняли возраст. Запишите как «от 3 лет» или «6-12 мес»',
   unknown_category: 'Такой категории нет',
   unknown_parent: 'Нет родительской категории: эта будет на верхнем уровне',
+  bad_picture: 'Фото не добавлено: файл повреждён или слишком велик',
 };
 export type ProblemCause = keyof typeof PROBLEM_CAUSES;
 

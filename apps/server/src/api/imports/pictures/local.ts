@@ -1,39 +1,77 @@
-import { isRefusal } from '@lukoshko/core';
-import { readFile, realpath, stat } from 'node:fs/promises';
+import { isRefusal, Refusal } from '@lukoshko/core';
+import { access, constants, readFile, realpath, stat } from 'node:fs/promises';
 import path from 'node:path';
 import type pg from 'pg';
 import { pathInside } from '../folders';
+import { titleOf } from '../pipeline/goods';
 import { inBatches } from '../pipeline/staging';
-import { digest } from '../readers/contents';
+import { digest, type Contents, type Row } from '../readers/contents';
 import type { Importer } from '../turn';
 import { MAX_PICTURE_BYTES, receivePicture, type Picture } from './gallery';
 
-async function readInside(folder: string, address: string): Promise<Buffer | null> {
-  const file = await realpath(pathInside(folder, address));
-  const isInside = file.startsWith((await realpath(folder)) + path.sep);
-  return isInside && (await stat(file)).size <= MAX_PICTURE_BYTES ? readFile(file) : null;
+/** Returns the path of the readable regular file that `address` names inside `folder`, or null. */
+async function findFile(folder: string, address: string): Promise<string | null> {
+  try {
+    const file = await realpath(pathInside(folder, address));
+    await access(file, constants.R_OK);
+    const isInsideFolder = file.startsWith((await realpath(folder)) + path.sep);
+    return isInsideFolder && (await stat(file)).isFile() ? file : null;
+  } catch {
+    return null;
+  }
 }
 
-async function attach(shop: Importer, picture: Picture, folders: string[]): Promise<void> {
+async function attachPicture(shop: Importer, picture: Picture, folders: string[]): Promise<void> {
   for (const folder of folders) {
-    // 1C names every picture each time, and sends only those that changed.
-    const bytes = await readInside(folder, picture.address).catch(() => null);
-    if (!bytes) continue;
-    const arrived = { ...picture, digest: digest(bytes) };
-    if (arrived.digest !== picture.digest) await receivePicture(shop, arrived, bytes);
+    // A missing file is not an error: 1C lists every picture, but sends only the changed ones.
+    const file = await findFile(folder, picture.address);
+    if (!file) continue;
+    if ((await stat(file)).size > MAX_PICTURE_BYTES) throw new Refusal('too_large');
+    const bytes = await readFile(file);
+    const fileDigest = digest(bytes);
+    if (fileDigest !== picture.digest) await receivePicture(shop, { ...picture, digest: fileDigest }, bytes);
     return;
   }
 }
 
-/** Copies in the pictures of the staged products that lie beside the files. */
-export async function attachLocalPictures(shop: Importer, session: pg.Client, folders: string[]): Promise<void> {
-  const named = `select product_id as "productId", address, digest from import_pictures i join products p on p.id = product_id
-                 where host is null and p.external_id in (select product_key from staged where part like '%c')`;
-  for await (const batch of inBatches<Picture>(session, named)) {
-    for (const picture of batch) {
-      await attach(shop, picture, folders).catch((error: unknown) => {
-        if (!isRefusal(error, 'not_a_picture')) throw error;
-      });
+/** Adds a warning for each address, at the first row of its product. */
+async function reportInvalidPictures(
+  session: pg.Client,
+  contents: Contents,
+  addressesByProductKey: Map<string, string[]>,
+): Promise<void> {
+  if (addressesByProductKey.size === 0) return;
+  const query = `select distinct on (product_key) row from staged
+                 where product_key = any($1) and part like '%c' order by product_key, n`;
+  for await (const batch of inBatches<{ row: string }>(session, query, [[...addressesByProductKey.keys()]])) {
+    for (const staged of batch) {
+      const row = JSON.parse(staged.row) as Row;
+      for (const address of addressesByProductKey.get(row.productKey) ?? [])
+        contents.note(row, 'bad_picture', titleOf(row), address);
     }
   }
+}
+
+/** Imports the staged products' pictures from `folders`. An invalid or oversized one becomes a warning in `contents`. */
+export async function attachLocalPictures(
+  shop: Importer,
+  session: pg.Client,
+  contents: Contents,
+  folders: string[],
+): Promise<void> {
+  const query = `select product_id as "productId", p.external_id as "productKey", address, digest
+                 from import_pictures i join products p on p.id = product_id
+                 where host is null and p.external_id in (select product_key from staged where part like '%c')`;
+  const invalidAddresses = new Map<string, string[]>();
+  for await (const batch of inBatches<Picture & { productKey: string }>(session, query)) {
+    for (const { productKey, ...picture } of batch) {
+      try {
+        await attachPicture(shop, picture, folders);
+      } catch (error) {
+        if (!isRefusal(error, 'not_a_picture', 'too_large')) throw error;
+        invalidAddresses.set(productKey, [...(invalidAddresses.get(productKey) ?? []), picture.address]);
+      }
+    }
+  }
+  await reportInvalidPictures(session, contents, invalidAddresses);
 }

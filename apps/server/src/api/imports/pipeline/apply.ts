@@ -111,5 +111,5 @@ export async function applyStaged(shop: Importer, work: Work): Promise<ImportRep
   }
   if (!dryRun && report.added + report.changed >= BULK_PRODUCTS)
     await db.$client.query(`vacuum (analyze) ${BULK_TABLES}`);
-  return { ...report, skipped: contents.skipped.count, warnings: contents.warnings.count };
+  return report;
 }

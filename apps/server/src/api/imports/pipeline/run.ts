@@ -75,12 +75,13 @@ export async function runImport(shop: Importer, session: pg.Client, task: Task):
     const handoversOf = await handoversSince(session, madeAt, shop.clock.now());
     const onShare = (share: number): void => task.onProgress(READ + (APPLIED - READ) * share);
     const report = await applyStaged(shop, { ...task, contents, staging, handoversOf, onShare });
-    if (!task.dryRun) await attachLocalPictures(shop, session, [...new Set(files.map((file) => path.dirname(file)))]);
+    const folders = [...new Set(files.map((file) => path.dirname(file)))];
+    if (!task.dryRun) await attachLocalPictures(shop, session, contents, folders);
 
     const sources = [...contents.sources];
     const isPartial = contents.changesOnly || report.products === 0;
     return {
-      report,
+      report: { ...report, skipped: skipped.count, warnings: warnings.count },
       problems: [...inFileOrder(skipped.listed), ...inFileOrder(warnings.listed)],
       sources,
       fingerprint,

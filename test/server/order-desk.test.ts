@@ -48,6 +48,15 @@ test('search takes a number, a phone or a card as people type them', async () =>
   for (const q of ['%', 'Анна', '9'.repeat(30)]) expect(await numbers(clerk, { q })).toEqual([]);
 });
 
+test('search by the number of a merged card finds the orders of the family card', async () => {
+  const { clerk, anna, order } = await scene();
+  const { number } = await order();
+  const mergedCard = await anna.api.getCard();
+  const { code } = await (await addShopper(shop)).api.createInvite();
+  await anna.api.joinFamily({ body: { code } });
+  expect(await numbers(clerk, { q: mergedCard.number })).toEqual([number]);
+});
+
 test("a store neither sees nor changes deliveries or another store's orders", async () => {
   const { storeId, socks, order } = await scene();
   const stranger = await addEmployee(shop, 'store');

@@ -4,6 +4,7 @@ import { and, count, eq, gt, inArray, isNull, or, sql, type SQL } from 'drizzle-
 import type { Db } from '../../db/database';
 import { cursorNumber, newestFirst } from '../../db/paging';
 import type { StaffCaller } from '../auth/callers';
+import { cardIdBy } from '../customers/lookup';
 import { findOrders, type FullOrder } from '../orders/queries';
 import { isOpen, orders } from '../orders/tables';
 
@@ -29,7 +30,7 @@ function ordersMatching(typed: string): SQL | undefined {
   const lookup = readLookup(typed);
   if (!lookup) return sql`false`;
   if (lookup.by === 'order') return eq(orders.number, lookup.number);
-  if (lookup.by === 'card') return eq(orders.cardId, sql`(select c.id from cards c where c.number = ${lookup.number})`);
+  if (lookup.by === 'card') return eq(orders.cardId, cardIdBy(lookup));
   return or(
     eq(orders.profileId, sql`(select p.id from profiles p where p.phone = ${lookup.phone})`),
     // A deleted account's order may still be on its way.

@@ -195,6 +195,12 @@ describe('a community room', () => {
     ]);
   });
 
+  test('is found by staff with «е» in place of «ё»', async () => {
+    const { api } = await addEmployee(shop, 'manager');
+    const { id } = await api.createCommunityRoom({ body: { title: 'Ребёнок в поездке' } });
+    expect((await api.listCommunityRooms({ query: { q: 'ребенок' } })).items).toMatchObject([{ id }]);
+  });
+
   test('never shows a phone number, in a message or in a name', async () => {
     const [anna, room] = [await parent('Анна 89001234567'), await addCommunityRoom(shop)];
     await anna.say(room, 'Звоните: +7 900 123-45-67');

@@ -236,6 +236,11 @@ describe('a manager', () => {
     expect(await titles('кресло в машину')).toEqual([]);
   });
 
+  test('finds a synonym with «е» in place of «ё»', async () => {
+    const { id } = await manager.createSynonym({ body: { phrase: 'клеёнка', meaning: 'наматрасник' } });
+    expect((await manager.listSynonyms({ query: { q: 'клеенка' } })).items).toMatchObject([{ id }]);
+  });
+
   test('never sees a phone or a mail address there, and the list stays bounded', async () => {
     await shop.sql('delete from missed_searches');
     for (const q of ['+7 900 123-45-67', 'заказ 8 (900) 1234567', '123-45-67', 'anna@example.com']) await search(q);

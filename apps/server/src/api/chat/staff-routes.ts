@@ -7,6 +7,7 @@ import { byOffset } from '../../db/paging';
 import { serve } from '../../http/domain';
 import { readCard } from '../card/queries';
 import { children } from '../children/tables';
+import { hasWords } from '../editors/matching';
 import { findOrders } from '../orders/queries';
 import { orders } from '../orders/tables';
 import { memberOf } from '../profile/service';
@@ -72,15 +73,15 @@ export const staffEndpoints = serve(chatConsoleRoutes, {
   unmutePerson: (shop, { caller, params }) => mutePerson(shop, caller, params.id, 0),
 
   listCommunityRooms: ({ db }, { query }) =>
-    byOffset(query, async (skip, take) => {
-      // There are few, and a database in the C locale can't fold Cyrillic case.
-      const all = await db
+    byOffset(query, (skip, take) =>
+      db
         .select()
         .from(chatRooms)
-        .where(inCommunity)
-        .orderBy(chatRooms.archived, chatRooms.title, chatRooms.id);
-      return all.filter(({ title }) => title.toLowerCase().includes(query.q.toLowerCase())).slice(skip, skip + take);
-    }),
+        .where(and(inCommunity, hasWords(query.q, [chatRooms.title])))
+        .orderBy(chatRooms.archived, chatRooms.title, chatRooms.id)
+        .offset(skip)
+        .limit(take),
+    ),
   createCommunityRoom: async ({ db }, { body }) =>
     found(
       await db

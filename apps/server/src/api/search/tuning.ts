@@ -1,10 +1,11 @@
 import { Refusal } from '@lukoshko/core';
 import { searchTuningRoutes, type Synonym } from '@lukoshko/core/staff';
-import { desc, eq, sql } from 'drizzle-orm';
+import { desc, eq } from 'drizzle-orm';
 import { transaction, type Database, type Tx } from '../../db/database';
 import { found, isDuplicate } from '../../db/errors';
 import { byOffset } from '../../db/paging';
 import { serve } from '../../http/domain';
+import { hasWords } from '../editors/matching';
 import { currentMirror } from '../listing/mirror';
 import { pickPage } from '../listing/order';
 import { findAsTyped } from './find';
@@ -30,7 +31,7 @@ export const tuningEndpoints = serve(searchTuningRoutes, {
       db
         .select()
         .from(synonyms)
-        .where(sql`strpos(phrase || ' ' || meaning, ${query.q.toLowerCase()}) > 0`)
+        .where(hasWords(query.q, [synonyms.phrase, synonyms.meaning]))
         .orderBy(synonyms.phrase, synonyms.meaning)
         .offset(skip)
         .limit(take),

@@ -34,9 +34,11 @@ export async function buildHttp(shop: Shop, domains: Domain[]): Promise<FastifyI
     const { data, error } = schema.safeParse(input);
     return error ? { error } : { value: data };
   });
-  // Parsing an answer drops every field that the contract doesn't name.
+  const compiledSchemas = new Map<ZodType, ZodType>();
+  // Parsing a response drops every field that the contract doesn't name.
   http.setSerializerCompiler<ZodType>(({ schema }) => {
-    const compiledSchema = compile(schema);
+    const compiledSchema = compiledSchemas.get(schema) ?? compile(schema);
+    compiledSchemas.set(schema, compiledSchema);
     return (response) => JSON.stringify(compiledSchema.parse(response));
   });
   // Many HTTP clients label even an empty body as JSON.

@@ -61,7 +61,8 @@ const RULES = [
   [
     managers,
     `GET POST /staff/products, GET PATCH DELETE /staff/products/:id, DELETE /staff/products/:id/edits,
-     POST /staff/products/ages, POST /staff/pictures, GET POST /staff/categories, PUT DELETE /staff/categories/:id,
+     POST /staff/products/ages, POST /staff/pictures,
+     GET POST /staff/categories, GET /staff/categories/all, PUT DELETE /staff/categories/:id,
      GET POST /staff/stores, PUT /staff/stores/:id, GET POST /staff/news, PUT DELETE /staff/news/:id,
      GET POST /staff/faq, PUT DELETE /staff/faq/:id, GET /staff/legal, PUT /staff/legal/:slug,
      GET POST /staff/deals, PUT DELETE /staff/deals/:id, GET /staff/deals/:id/products,

@@ -1,6 +1,5 @@
-import { allPages } from '@lukoshko/client';
 import type { CategoryRecord } from '@lukoshko/core/staff';
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import { api } from './connection';
 
 export interface Branch extends CategoryRecord {
@@ -10,21 +9,32 @@ export interface Branch extends CategoryRecord {
   path: string;
 }
 
-/** Every category, each followed by those beneath it. */
-export async function loadCategoryTree(): Promise<Branch[]> {
-  const all = await allPages(api.findCategories);
-  const beneath = (above: CategoryRecord[]): Branch[] =>
-    all
-      .filter((category) => category.parentId === (above.at(-1)?.id ?? null))
-      .flatMap((category) => {
-        const trail = [...above, category];
-        return [{ ...category, trail, path: trail.map(({ title }) => title).join(' › ') }, ...beneath(trail)];
-      });
-  return beneath([]);
+/** Mantine renders every option, so `limit` caps them; the rest are found by typing. */
+export const CATEGORY_SELECT_PROPS = { searchable: true, clearable: true, limit: 300 };
+
+/** Returns all categories in depth-first order. */
+async function loadCategoryTree(): Promise<Branch[]> {
+  const { items: categories } = await api.listAllCategories();
+  const childrenByParentId = new Map<string | null, CategoryRecord[]>();
+  for (const category of categories) {
+    const siblings = childrenByParentId.get(category.parentId) ?? [];
+    siblings.push(category);
+    childrenByParentId.set(category.parentId, siblings);
+  }
+  function listDescendants(ancestors: CategoryRecord[]): Branch[] {
+    const children = childrenByParentId.get(ancestors.at(-1)?.id ?? null) ?? [];
+    return children.flatMap((category) => {
+      const trail = [...ancestors, category];
+      return [{ ...category, trail, path: trail.map(({ title }) => title).join(' › ') }, ...listDescendants(trail)];
+    });
+  }
+  return listDescendants([]);
 }
 
+export const categoryTreeQuery = queryOptions({ queryKey: ['category-tree'], queryFn: loadCategoryTree });
+
 export function useCategoryTree(): Branch[] {
-  return useQuery({ queryKey: ['category-tree'], queryFn: loadCategoryTree }).data ?? [];
+  return useQuery(categoryTreeQuery).data ?? [];
 }
 
 export function branchOption({ id, path }: Branch): { value: string; label: string } {

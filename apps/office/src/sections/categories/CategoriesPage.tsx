@@ -1,44 +1,28 @@
-import { allPages } from '@lukoshko/client';
-import { formatAgeRange, formatCount, type Page as Listed } from '@lukoshko/core';
+import { formatAgeRange, formatCount } from '@lukoshko/core';
 import { categoryForm } from '@lukoshko/core/staff';
 import { Box, Group } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { branchOption, loadCategoryTree, useCategoryTree, type Branch } from '../../api/categories';
+import { branchOption, CATEGORY_SELECT_PROPS, useCategoryTree, type Branch } from '../../api/categories';
 import { api } from '../../api/connection';
 import { AgeFields } from '../../kit/AgeFields';
 import { Art } from '../../kit/Art';
 import { SelectField, SortField, TextField } from '../../kit/fields';
+import { IconField } from '../../kit/IconField';
 import { Page } from '../../kit/Page';
 import { RecordEditor } from '../../kit/RecordEditor';
-import { IconField } from '../../kit/IconField';
-
-const isWithin = (branch: Branch, id: string): boolean => branch.trail.some((step) => step.id === id);
-
-/** The tree in one page. A search keeps what it finds and the categories above that. */
-async function listTree({ query: { q } }: { query: { q: string } }): Promise<Listed<Branch>> {
-  const tree = await loadCategoryTree();
-  const matches = q ? await allPages(({ query }) => api.findCategories({ query: { ...query, q } })) : tree;
-  const matched = new Set(matches.map(({ id }) => id));
-  const items = tree.flatMap((branch) => {
-    const within = tree.filter((other) => isWithin(other, branch.id));
-    const productCount = within.reduce((sum, other) => sum + other.productCount, 0);
-    return within.some(({ id }) => matched.has(id)) ? [{ ...branch, productCount }] : [];
-  });
-  return { items, nextCursor: null };
-}
+import { listCategoryRows } from './category-rows';
 
 function ParentField(): ReactNode {
   const id = useWatch({ name: 'id' });
-  const outside = useCategoryTree().filter((branch) => !isWithin(branch, id));
+  const outside = useCategoryTree().filter((branch) => branch.trail.every((category) => category.id !== id));
   return (
     <SelectField
       name="parentId"
       label="Входит в категорию"
       placeholder="Верхний уровень"
       data={outside.map(branchOption)}
-      searchable
-      clearable
+      {...CATEGORY_SELECT_PROPS}
     />
   );
 }
@@ -61,7 +45,7 @@ export default function CategoriesPage(): ReactNode {
         queryKey={['categories']}
         icon="catalogue"
         titles={{ add: 'Новая категория', edit: 'Категория' }}
-        list={listTree}
+        list={listCategoryRows}
         create={api.createCategory}
         update={api.updateCategory}
         remove={api.deleteCategory}

@@ -1,6 +1,6 @@
 import { Select } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { branchOption, useCategoryTree } from '../../api/categories';
+import { branchOption, CATEGORY_SELECT_PROPS, useCategoryTree } from '../../api/categories';
 
 export function CategoryFilter({ onChange }: { onChange(categoryId: string | undefined): void }): ReactNode {
   return (
@@ -9,8 +9,7 @@ export function CategoryFilter({ onChange }: { onChange(categoryId: string | und
       aria-label="Отбор по категории"
       placeholder="Все категории"
       data={useCategoryTree().map(branchOption)}
-      searchable
-      clearable
+      {...CATEGORY_SELECT_PROPS}
       onChange={(id) => onChange(id ?? undefined)}
     />
   );

@@ -3,7 +3,7 @@ import { Alert, Button, Group, Text } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { branchOption, useCategoryTree } from '../../api/categories';
+import { branchOption, CATEGORY_SELECT_PROPS, useCategoryTree } from '../../api/categories';
 import { api } from '../../api/connection';
 import { AgeFields } from '../../kit/AgeFields';
 import { FieldRow } from '../../kit/FieldRow';
@@ -59,8 +59,7 @@ export function ProductFields(): ReactNode {
           label="Категория"
           placeholder="Без категории"
           data={categories}
-          searchable
-          clearable
+          {...CATEGORY_SELECT_PROPS}
         />
         <AgeFields hint="Без возраста товар не попадёт в подборки для ребёнка" />
       </FieldRow>

@@ -71,6 +71,9 @@ export const legalTextForm = z.object({ body: text(100_000) });
 
 export const contentEditorRoutes = {
   findCategories: categories.find,
+  listAllCategories: route('GET /staff/categories/all', MANAGERS, 'Every category, in one page', {
+    response: pageOf(categoryRow),
+  }),
   createCategory: categories.create,
   updateCategory: categories.update,
   deleteCategory: categories.remove,

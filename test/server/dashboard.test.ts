@@ -3,7 +3,7 @@ import { parse } from 'csv-parse/sync';
 import { afterAll, expect, test } from 'vitest';
 import { addProduct } from '../support/goods';
 import { buy, deliver, line } from '../support/orders';
-import { addEmployee, addShopper } from '../support/people';
+import { addEmployee, addShopper, giveBonuses } from '../support/people';
 import { openShop } from '../support/shop';
 import { addTill, paidGiftCard, startDay } from '../support/till';
 
@@ -51,6 +51,19 @@ test("the dashboard sums each of the shop's days, net of returns, and what is ow
     pendingBonuses: 50,
     giftCards: 0,
   });
+});
+
+test("due bonuses repay a card's debt before they count as owed", async () => {
+  startDay(shop);
+  const getOwedBonuses = async () => (await (await manager()).getDashboard()).owed.bonuses;
+  const anna = await addShopper(shop);
+  await deliver(shop, await buy(anna, [line(await addProduct(shop, { price: 1000_00 }))]));
+  await giveBonuses(shop, anna, -30);
+  const owedBefore = await getOwedBonuses();
+
+  shop.clock.advance(15 * DAY);
+
+  expect(await getOwedBonuses()).toBe(owedBefore + 20);
 });
 
 test("the export opens in Russian Excel and keeps customers' text as text", async () => {

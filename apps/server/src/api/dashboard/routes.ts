@@ -2,13 +2,13 @@ import { dashboardRoutes } from '@lukoshko/core/staff';
 import { Readable } from 'node:stream';
 import { serve, type Domain } from '../../http/domain';
 import { audit } from '../team/audit';
-import { owedNow, tradeByDay } from './figures';
+import { sumLiabilities, sumTradeByDay } from './figures';
 import { ordersCsv } from './orders-csv';
 
 export const dashboardDomain: Domain = {
   endpoints: serve(dashboardRoutes, {
     async getDashboard(shop, { query }) {
-      const [days, owed] = await Promise.all([tradeByDay(shop, query.days, query.location), owedNow(shop)]);
+      const [days, owed] = await Promise.all([sumTradeByDay(shop, query.days, query.location), sumLiabilities(shop)]);
       return { days, owed };
     },
     async exportOrders(shop, { caller, query, reply }) {

@@ -21,3 +21,10 @@ test('a manager reads the takings and what is owed, and exports the orders', asy
     new RegExp(`^\ufeffНомер;.*\r\n${order.number};.*"Анна"`),
   );
 });
+
+test('the revenue axis has distinct labels when there are no sales', async ({ shop, office }) => {
+  const page = await office(await addEmployee(shop, 'manager'), '/dashboard');
+  const revenueChart = page.getByRole('region', { name: 'Выручка по дням' });
+  await expect(revenueChart.getByText('500', { exact: true })).toBeVisible();
+  await expect(revenueChart.getByText('0', { exact: true })).toHaveCount(1);
+});

@@ -15,11 +15,15 @@ interface Props {
   money?: boolean;
 }
 
+/** Without data the axis would span 4 kopecks, and every label would round to 0. */
+const EMPTY_AXIS_MAX_KOPECKS = 1000_00;
+
 const dayNames = new Intl.DateTimeFormat('ru', { day: 'numeric', month: 'short', timeZone: 'UTC' });
 const compact = new Intl.NumberFormat('ru', { notation: 'compact', maximumFractionDigits: 1 });
 
 export function DayChart({ title, days, series, money }: Props): ReactNode {
   const format = money ? formatMoney : formatCount;
+  const isEmpty = days.every((day) => series.every(({ name }) => day[name] === 0));
   const chart = {
     h: 200,
     data: days.map((day) => ({ ...day, date: dayNames.format(new Date(day.date)) })),
@@ -30,6 +34,7 @@ export function DayChart({ title, days, series, money }: Props): ReactNode {
     yAxisProps: {
       width: 72,
       allowDecimals: false,
+      domain: money && isEmpty ? [0, EMPTY_AXIS_MAX_KOPECKS] : undefined,
       tickFormatter: (value: number) => compact.format(money ? value / 100 : value),
     },
   };

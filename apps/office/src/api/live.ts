@@ -1,5 +1,5 @@
 import { liveSocket, type SocketEvent } from '@lukoshko/client';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { api, connection } from './connection';
 
 export const socket = liveSocket(connection, () => api.getStaffMe());
@@ -14,11 +14,4 @@ export function useLive(onFrame: (frame: SocketEvent) => void): void {
     socket.start();
     return socket.subscribe((frame) => frame.type !== 'pong' && latest.current(frame));
   }, []);
-}
-
-/** True from the moment the socket closes until it has reconnected. */
-export function useIsDisconnected(): boolean {
-  const [isDisconnected, setIsDisconnected] = useState(false);
-  useLive(({ type }) => setIsDisconnected(type === 'closed'));
-  return isDisconnected;
 }

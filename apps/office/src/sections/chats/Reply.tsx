@@ -4,7 +4,7 @@ import { IconPhoto } from '@tabler/icons-react';
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState, type KeyboardEvent, type ReactNode } from 'react';
 import { api } from '../../api/connection';
-import { socket, useIsDisconnected } from '../../api/live';
+import { socket } from '../../api/live';
 
 interface Draft {
   text: string;
@@ -23,7 +23,6 @@ const newClientId = (): string => crypto.getRandomValues(new Uint32Array(4)).joi
 
 export function Reply({ roomId }: { roomId: string }): ReactNode {
   const [draft, setDraft] = useState(drafts.get(roomId) ?? BLANK);
-  const isDisconnected = useIsDisconnected();
   const resetPicker = useRef<() => void>(null);
 
   function edit(change: Partial<Draft>): void {
@@ -53,11 +52,6 @@ export function Reply({ roomId }: { roomId: string }): ReactNode {
 
   return (
     <Stack gap="xs" p="sm">
-      {isDisconnected && (
-        <Alert color="bonus" py="xs">
-          Связь прервалась. Подключаемся снова…
-        </Alert>
-      )}
       {sending.error && (
         <Alert color="error" py="xs">
           Не отправлено. {messageOf(sending.error)}

@@ -7,7 +7,12 @@ import { useApi } from '@/providers/services';
 
 const TYPING_PAUSE_MS = 150;
 
+const selectRootCategories = (categories: Category[]): Category[] =>
+  categories.filter(({ parentId }) => parentId === null);
+
 export const useCategories = (): UseQueryResult<Category[]> => useQuery(categoriesQuery(useApi()));
+export const useRootCategories = (): UseQueryResult<Category[]> =>
+  useQuery({ ...categoriesQuery(useApi()), select: selectRootCategories });
 export const useProducts = (filter: ProductFilter): Paged<ProductList> =>
   useInfiniteQuery(productsQuery(useApi(), filter));
 export const useProduct = (id = ''): UseQueryResult<Product> =>

@@ -5,10 +5,10 @@ import { CategoryGrid } from '@/components/catalogue/CategoryGrid';
 import { GridSkeleton } from '@/components/catalogue/ProductGrid';
 import { Body, Loaded, Row, RowGroup, Screen, TabTitle } from '@/components/common';
 import { SearchLink } from '@/components/search/SearchLink';
-import { useCategories } from '@/hooks/catalogue';
+import { useRootCategories } from '@/hooks/catalogue';
 
 export default function CatalogueTab(): ReactNode {
-  const categories = useCategories();
+  const categories = useRootCategories();
   return (
     <Screen
       header={
@@ -20,7 +20,7 @@ export default function CatalogueTab(): ReactNode {
       <Body onRefresh={categories.refetch}>
         <SearchLink />
         <Loaded query={categories} skeleton={<GridSkeleton />}>
-          {(all) => <CategoryGrid categories={all.filter(({ parentId }) => parentId === null)} />}
+          {(rootCategories) => <CategoryGrid categories={rootCategories} />}
         </Loaded>
         <RowGroup>
           <Row glyph="apps" title="Все товары" onPress={() => router.push('/products')} />

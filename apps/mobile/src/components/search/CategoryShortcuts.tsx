@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useCategories } from '@/hooks/catalogue';
+import { useRootCategories } from '@/hooks/catalogue';
 import { Art, Row, Section } from '../common';
 
 /** Links to the top-level categories, shown while the search field is empty. */
 export function CategoryShortcuts(): ReactNode {
-  const { data: categories = [] } = useCategories();
-  const rootCategories = categories.filter(({ parentId }) => parentId === null);
+  const { data: rootCategories = [] } = useRootCategories();
   if (rootCategories.length === 0) return null;
   return (
     <Section title="Разделы каталога">

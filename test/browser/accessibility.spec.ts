@@ -10,10 +10,10 @@ test('no screen of the app has a serious axe finding, a small target or raw text
   const { people, screens } = await tourDemo(shop);
   for (const [who, person] of Object.entries(people)) {
     const page = await phone(person, '/', { viewport: { width: 320, height: 640 } });
-    for (const { name, path, press } of screens.filter((screen) => screen.who === who)) {
+    for (const { name, path, controls } of screens.filter((screen) => screen.who === who)) {
       await page.goto(path);
       await settled(page);
-      if (press) await pressIfVisible(page, press);
+      for (const control of controls) await pressIfVisible(page, control);
       expect.soft(await phoneFaults(page), name).toEqual([]);
       await expect.soft(expectAccessible(page), name).resolves.toBeUndefined();
     }

@@ -11,9 +11,12 @@ export async function settled(page) {
   }
 }
 
-/** Presses the button or tab with this accessible `name` and waits for the sheet animation. Loading states may lack it. */
+/** Presses the control with this accessible `name` and waits for the sheet animation. Loading states may lack it. */
 export async function pressIfVisible(page, name) {
-  const control = page.getByRole('button', { name }).or(page.getByRole('tab', { name }));
+  const control = page
+    .getByRole('button', { name })
+    .or(page.getByRole('tab', { name }))
+    .or(page.getByRole('switch', { name }));
   if (!(await control.isVisible())) return;
   await control.click();
   await page.waitForTimeout(1000);

@@ -1,4 +1,4 @@
-/** Every screen of the app as [name, address, who opens it, a button or tab to press], given the ids of some records. */
+/** Every screen of the app as [name, address, who opens it, controls to press…], given the ids of some records. */
 export function appScreens(ids) {
   return [
     ['welcome', '/welcome', 'guest'],
@@ -53,6 +53,7 @@ export function appScreens(ids) {
     ['terms', '/legal/terms'],
     ['one-tap', `/product/${ids.product}`, 'mother', /^Купить сейчас/],
     ['filters', '/products', 'mother', /^Фильтры/],
+    ['filters-active', '/products', 'mother', /^Фильтры/, /^Только в наличии/],
     ['destination', '/cart', 'mother', /^Доставка/],
     ['spend-code', '/card', 'mother', /^Потратить/],
     ['sort', '/products', 'mother', 'Популярные'],
@@ -64,5 +65,5 @@ export function appScreens(ids) {
     ['sign-out', '/settings', 'mother', 'Выйти из аккаунта'],
     ['sign-in-prompt', `/product/${ids.product}`, 'guest', /^Купить сейчас/],
     ['unknown-link', '/no-such-screen'],
-  ].map(([name, path, who = 'mother', press]) => ({ name, path, who, press }));
+  ].map(([name, path, who = 'mother', ...controls]) => ({ name, path, who, controls }));
 }

@@ -60,13 +60,13 @@ async function shootApp(look, { people, screens }) {
       { viewport },
     );
     await interceptRequests(page, DATA, handleRoute);
-    for (const { name, path, press } of screens.filter(
+    for (const { name, path, controls } of screens.filter(
       (screen) => screen.who === who && wanted.includes(screen.name),
     )) {
       await page.goto(path);
       await wait(page);
       if (after) await after(page, network).then(() => wait(page));
-      if (press) await pressIfVisible(page, press);
+      for (const control of controls) await pressIfVisible(page, control);
       await page.screenshot({ path: `screenshots/${look}/${name}.png` });
       network.restore();
     }

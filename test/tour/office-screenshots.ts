@@ -14,9 +14,16 @@ const TABLET_VIEWPORT = { width: 820, height: 1180 };
 /** Every staff route except /staff/me, without which the office shows no menu. */
 const STAFF_DATA_URL = /\/staff\/(?!me$)/;
 
+/** Has the effect of Chrome's "Large" font size setting, apart from media queries. */
+async function enlargeText(page) {
+  await page.addStyleTag({ content: 'html { font-size: 20px }' });
+  await settled(page);
+}
+
 export const OFFICE_LOOKS = {
   office: { includesDetails: true },
   'office-tablet': { includesDetails: true, viewport: TABLET_VIEWPORT },
+  'office-large-text': { includesDetails: true, waitForPage: enlargeText },
   'office-long-names': { includesDetails: true, handleRoute: respondWithLongNames },
   'office-loading': { handleRoute: leaveRequestPending, waitForPage: (page) => page.waitForTimeout(700) },
   'office-empty': { usesEmptyDatabase: true },

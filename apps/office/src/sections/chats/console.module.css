@@ -1,6 +1,6 @@
 .console {
   display: grid;
-  height: max(420px, 100dvh - 140px);
+  height: max(26rem, 100dvh - 8.75rem);
   grid-template-columns: 290px minmax(0, 1fr) 280px;
   grid-auto-rows: minmax(0, 1fr);
   gap: var(--mantine-spacing-sm);

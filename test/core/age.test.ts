@@ -28,6 +28,7 @@ test.each([
   [24, 96, 'от 2 до 8 лет'],
   [6, 24, 'от 6 месяцев до 2 лет'],
   [0, 12, 'с рождения до 1 года'],
+  [12, 35, 'от 1 до 3 лет'],
   [36, null, 'от 3 лет'],
 ])('the range from %i to %s months is formatted as "%s"', (ageMinMonths, ageMaxMonths, expected) => {
   expect(formatAgeRange({ ageMinMonths, ageMaxMonths }).replaceAll('\u00a0', ' ')).toBe(expected);

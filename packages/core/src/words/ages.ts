@@ -24,7 +24,9 @@ export function formatAgeRange({ ageMinMonths, ageMaxMonths }: AgeRange): string
   if (ageMinMonths === null && ageMaxMonths === null) return null;
   const from = ageMinMonths ? `от ${afterPreposition(ageMinMonths)}` : 'с рождения';
   if (!ageMaxMonths || ageMaxMonths >= MAX_AGE_MONTHS) return from;
-  const to = `до ${afterPreposition(ageMaxMonths)}`;
-  if (ageMinMonths && ageMinMonths % 12 === 0 && ageMaxMonths % 12 === 0) return `от ${ageMinMonths / 12} ${to}`;
+  // `ageMaxMonths` is inclusive, so 35 lasts until the third birthday.
+  const upperBound = ageMaxMonths % 12 === 11 ? ageMaxMonths + 1 : ageMaxMonths;
+  const to = `до ${afterPreposition(upperBound)}`;
+  if (ageMinMonths && ageMinMonths % 12 === 0 && upperBound % 12 === 0) return `от ${ageMinMonths / 12} ${to}`;
   return `${from} ${to}`;
 }

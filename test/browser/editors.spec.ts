@@ -89,7 +89,7 @@ test("a promo code's faults show beside their fields", async ({ shop, office }) 
   await fill(page, { Код: 'зима', Скидка: '150' });
   await button(page, 'Сохранить').click();
   await expect(field(page, 'Скидка')).toHaveAccessibleDescription('Не больше 100%');
-  await fill(page, { 'Последний день': '2099-03-01' });
+  await fill(page, { 'Последний день': '01.03.2099' });
   await choose(page, 'Вид скидки', 'В рублях');
   await fill(page, { Скидка: '150' });
   await button(page, 'Сохранить').click();
@@ -104,7 +104,7 @@ test('a deal lowers a price until it is deleted', async ({ shop, office }) => {
   const offer = async () => (await shop.guest.getProduct(at(product))).variants[0];
   const page = await office(await addEmployee(shop, 'manager'), '/deals');
   await button(page, 'Новая акция').click();
-  await fill(page, { Название: 'Неделя мишек', Конец: '2099-01-01T03:00', 'Добавить товар': 'мишка' });
+  await fill(page, { Название: 'Неделя мишек', Конец: '01.01.2099 03:00', 'Добавить товар': 'мишка' });
   await page.getByRole('option', { name: 'Мишка Тоша' }).click();
   await fill(page, { 'Цена по акции: Мишка Тоша': '1500' });
   await button(page, 'Сохранить').click();

@@ -1,4 +1,3 @@
-import { later, MINUTE } from '@lukoshko/core';
 import {
   Checkbox,
   NumberInput,
@@ -92,30 +91,6 @@ export function SelectField(props: Named<SelectProps>): ReactNode {
 export function CheckField(props: Named<CheckboxProps>): ReactNode {
   const { value, ...field } = useField(props.name);
   return <Checkbox radius="sm" {...props} {...field} checked={Boolean(value)} />;
-}
-
-function localClockOf(moment: string): string {
-  const date = new Date(moment);
-  return later(date, -date.getTimezoneOffset() * MINUTE)
-    .toISOString()
-    .slice(0, 16);
-}
-
-/** Shows the employee's own time and holds an ISO moment. */
-export function MomentField(props: Named<TextInputProps>): ReactNode {
-  const { value, ...field } = useField(props.name);
-  // Left uncontrolled: a half-typed date has no value, and would be wiped.
-  const [initial] = useState(() => value && localClockOf(value));
-  return (
-    <TextInput
-      type="datetime-local"
-      max="2999-12-31T23:59"
-      {...props}
-      {...field}
-      defaultValue={initial}
-      onChange={({ target }) => field.onChange(new Date(target.value).toJSON())}
-    />
-  );
 }
 
 /** A select's options from a table of titles. */

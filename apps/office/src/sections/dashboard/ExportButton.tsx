@@ -5,7 +5,7 @@ import { IconDownload } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
 import { api } from '../../api/connection';
 import { saveFile } from '../../kit/download';
-import { TextField } from '../../kit/fields';
+import { DateField } from '../../kit/DateField';
 import { Form } from '../../kit/Form';
 
 /** Starts from the period and the place that the dashboard shows. */
@@ -27,8 +27,8 @@ export function ExportButton(shown: Partial<OrdersExport>): ReactNode {
             эти дни. В ней есть телефоны и адреса покупателей, поэтому не пересылайте её посторонним.
           </Text>
           <SimpleGrid cols={2}>
-            <TextField name="from" type="date" label="Первый день" />
-            <TextField name="to" type="date" label="Последний день" />
+            <DateField name="from" label="Первый день" />
+            <DateField name="to" label="Последний день" />
           </SimpleGrid>
         </Form>
       </Modal>

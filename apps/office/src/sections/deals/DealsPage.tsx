@@ -5,7 +5,8 @@ import type { ReactNode } from 'react';
 import { api } from '../../api/connection';
 import { AgeFields } from '../../kit/AgeFields';
 import { FieldRow } from '../../kit/FieldRow';
-import { MomentField, TextField } from '../../kit/fields';
+import { DateField } from '../../kit/DateField';
+import { TextField } from '../../kit/fields';
 import { formatMoment, isPast } from '../../kit/formats';
 import { Page } from '../../kit/Page';
 import { Pictured } from '../../kit/Pictured';
@@ -62,8 +63,8 @@ export default function DealsPage(): ReactNode {
           <TextField name="subtitle" label="Подзаголовок" />
         </FieldRow>
         <FieldRow>
-          <MomentField name="startsAt" label="Начало" />
-          <MomentField name="endsAt" label="Конец" />
+          <DateField withTime name="startsAt" label="Начало" />
+          <DateField withTime name="endsAt" label="Конец" />
         </FieldRow>
         <AgeFields hint="Без возраста акцию увидят все" />
         <PictureField name="image" label="Картинка" />

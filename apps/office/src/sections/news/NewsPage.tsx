@@ -2,7 +2,8 @@ import { newsForm } from '@lukoshko/core/staff';
 import { Badge } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { api } from '../../api/connection';
-import { LongTextField, MomentField, TextField } from '../../kit/fields';
+import { DateField } from '../../kit/DateField';
+import { LongTextField, TextField } from '../../kit/fields';
 import { formatMoment, isPast } from '../../kit/formats';
 import { Page } from '../../kit/Page';
 import { Pictured } from '../../kit/Pictured';
@@ -41,7 +42,8 @@ export default function NewsPage(): ReactNode {
         <TextField name="title" label="Заголовок" data-autofocus />
         <LongTextField name="body" label="Текст" minRows={8} />
         <PictureField name="image" label="Картинка" />
-        <MomentField
+        <DateField
+          withTime
           name="publishedAt"
           label="Время публикации"
           description="До этого времени покупатели новость не увидят"

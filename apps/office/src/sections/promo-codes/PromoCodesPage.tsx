@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { api } from '../../api/connection';
 import { FieldRow } from '../../kit/FieldRow';
+import { DateField } from '../../kit/DateField';
 import { MoneyField, NumberField, optionsOf, SelectField, TextField } from '../../kit/fields';
 import { formatDate, isPast } from '../../kit/formats';
 import { Page } from '../../kit/Page';
@@ -66,7 +67,7 @@ export default function PromoCodesPage(): ReactNode {
         <DiscountFields />
         <MoneyField name="minSubtotal" label="На товары от" />
         <FieldRow>
-          <TextField name="validTo" label="Последний день" type="date" max="2999-12-31" />
+          <DateField name="validTo" label="Последний день" />
           <NumberField name="perUserLimit" label="Заказов на покупателя" allowDecimal={false} />
         </FieldRow>
       </RecordEditor>

@@ -1,4 +1,3 @@
-import { allPages } from '@lukoshko/client';
 import type { Page } from '@lukoshko/core';
 import { cache } from '../../api/cache';
 import { categoryTreeQuery, type Branch } from '../../api/categories';
@@ -17,7 +16,7 @@ function sumProductCounts(tree: Branch[]): Map<string, number> {
 
 /** Keeps the categories that match `q`, and their ancestors. */
 async function filterTree(tree: Branch[], q: string): Promise<Branch[]> {
-  const matches = await allPages(({ query }) => api.findCategories({ query: { ...query, q } }));
+  const { items: matches } = await api.listAllCategories({ query: { q } });
   const matchedIds = new Set(matches.map(({ id }) => id));
   const visibleCategories = tree.filter(({ id }) => matchedIds.has(id)).flatMap(({ trail }) => trail);
   const visibleIds = new Set(visibleCategories.map(({ id }) => id));

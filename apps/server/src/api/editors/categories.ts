@@ -1,6 +1,6 @@
-import { categoryForm, type CategoryRecord } from '@lukoshko/core/staff';
-import { getTableColumns, sql, type SQL } from 'drizzle-orm';
-import { rows, type Db } from '../../db/database';
+import { categoryForm } from '@lukoshko/core/staff';
+import { sql, type SQL } from 'drizzle-orm';
+import { rows } from '../../db/database';
 import { categories } from '../catalogue/tables';
 import { editedAfter } from './edited-fields';
 import { recordEditor, refusalAt } from './records';
@@ -13,21 +13,12 @@ export function branchOf(categoryId: string): SQL {
               select id from branch)`;
 }
 
-const productCount = sql<number>`(select count(*)::int from products where category_id = categories.id)`;
-
-export function selectAllCategories(db: Db): Promise<CategoryRecord[]> {
-  return db
-    .select({ ...getTableColumns(categories), productCount })
-    .from(categories)
-    .orderBy(categories.sort, categories.title, categories.id);
-}
-
 export const categoryEditor = recordEditor({
   table: categories,
   form: categoryForm,
   searchIn: [categories.title],
   order: [categories.sort, categories.title],
-  counts: { productCount },
+  counts: { productCount: sql<number>`(select count(*)::int from products where category_id = categories.id)` },
   inUse: 'category_in_use',
   async prepare({ tx, id, before, form }) {
     if (!before) return {};

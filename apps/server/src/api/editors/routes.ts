@@ -8,7 +8,7 @@ import { savePicture } from '../catalogue/pictures';
 import { variants } from '../catalogue/tables';
 import { legalTexts } from '../content/tables';
 import { storeEditor } from '../stores/editor';
-import { categoryEditor, selectAllCategories } from './categories';
+import { categoryEditor } from './categories';
 import { faqEditor, newsEditor } from './content';
 import { dealEditor, goodsOfDeal } from './deals';
 import { editGoods } from './goods-edit';
@@ -19,7 +19,8 @@ import { allowedLocation, findStock, setOnHand } from './stock';
 export const editorsDomain: Domain = {
   endpoints: serve(editorRoutes, {
     findCategories: categoryEditor.find,
-    listAllCategories: async ({ db }) => ({ items: await selectAllCategories(db), nextCursor: null }),
+    listAllCategories: (shop, { query }) =>
+      categoryEditor.find(shop, { query: { ...query, limit: Number.MAX_SAFE_INTEGER } }),
     createCategory: categoryEditor.create,
     updateCategory: categoryEditor.update,
     deleteCategory: categoryEditor.remove,

@@ -11,6 +11,7 @@ import {
   AGES_FAULT,
   agesAreInOrder,
   ownPicture,
+  recordQuery,
   recordRoutes,
   sortPlace,
 } from './records';
@@ -71,7 +72,8 @@ export const legalTextForm = z.object({ body: text(100_000) });
 
 export const contentEditorRoutes = {
   findCategories: categories.find,
-  listAllCategories: route('GET /staff/categories/all', MANAGERS, 'Every category, in one page', {
+  listAllCategories: route('GET /staff/categories/all', MANAGERS, 'Every matching category, in one page', {
+    query: recordQuery.pick({ q: true }),
     response: pageOf(categoryRow),
   }),
   createCategory: categories.create,

@@ -9,13 +9,14 @@ import { digest, type Contents, type Row } from '../readers/contents';
 import type { Importer } from '../turn';
 import { MAX_PICTURE_BYTES, receivePicture, type Picture } from './gallery';
 
-/** Returns the path of the readable regular file that `address` names inside `folder`, or null. */
-async function findFile(folder: string, address: string): Promise<string | null> {
+/** Returns the readable regular file that `address` names inside `folder`, or null. */
+async function findFile(folder: string, address: string): Promise<{ path: string; size: number } | null> {
   try {
     const file = await realpath(pathInside(folder, address));
     await access(file, constants.R_OK);
-    const isInsideFolder = file.startsWith((await realpath(folder)) + path.sep);
-    return isInsideFolder && (await stat(file)).isFile() ? file : null;
+    if (!file.startsWith((await realpath(folder)) + path.sep)) return null;
+    const stats = await stat(file);
+    return stats.isFile() ? { path: file, size: stats.size } : null;
   } catch {
     return null;
   }
@@ -26,8 +27,8 @@ async function attachPicture(shop: Importer, picture: Picture, folders: string[]
     // A missing file is not an error: 1C lists every picture, but sends only the changed ones.
     const file = await findFile(folder, picture.address);
     if (!file) continue;
-    if ((await stat(file)).size > MAX_PICTURE_BYTES) throw new Refusal('too_large');
-    const bytes = await readFile(file);
+    if (file.size > MAX_PICTURE_BYTES) throw new Refusal('too_large');
+    const bytes = await readFile(file.path);
     const fileDigest = digest(bytes);
     if (fileDigest !== picture.digest) await receivePicture(shop, { ...picture, digest: fileDigest }, bytes);
     return;

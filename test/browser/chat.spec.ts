@@ -25,7 +25,6 @@ test('check 10: a support message written offline shows as sending, and goes whe
 }) => {
   const page = await phone(await addShopper(shop), '/chats');
   await expect(button(page, /Чат с поддержкой/)).toBeVisible();
-  await page.evaluate(() => document.fonts.ready);
   await enableAirplaneMode(page);
   network.cut();
   await button(page, /Чат с поддержкой/).click();
